@@ -1,0 +1,3 @@
+import { serveTestSite } from './testSite';
+
+serveTestSite();

@@ -1,0 +1,30 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/.build', '<rootDir>/dist', '<rootDir>/functions/lib'],
+};
+
+const UNCOMPILED = '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@?firebase';
+
+const phone = (platform, testMatch) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED})`, '@react-native/babel-preset'],
+  testMatch,
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  maxWorkers: 2,
+  projects: [
+    {
+      ...shared,
+      displayName: 'core',
+      testMatch: ['<rootDir>/{core,dev,functions,theme}/**/*.test.ts'],
+    },
+    phone('ios', ['<rootDir>/{app,components,store,services}/**/*.test.{ts,tsx}']),
+    phone('android', ['<rootDir>/{app,components}/**/*.test.tsx']),
+  ],
+};
