@@ -1,0 +1,9 @@
+export const MAX_FILE_BYTES = 50 * 1024 * 1024;
+export const MAX_MEASURES = 2000;
+export const MAX_EVENTS_IN_MEASURE = 256;
+export const MAX_PARTS = 24;
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_TEXT_LENGTH = 120;
+export const MAX_BASS_DRUMS = 10;
+export const MAX_METER_COUNT = 128;
+export const MAX_MEASURE_QUARTERS = 256;

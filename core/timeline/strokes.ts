@@ -1,0 +1,61 @@
+import { strokeCount } from '../music/events';
+import { isPlayedOn } from '../music/kit';
+import { exact } from '../music/quarters';
+import type { Hand, MusicEvent, Part } from '../music/types';
+import type { Loop, PlayerStroke, TimedStroke, Timeline } from './types';
+
+/** The microphone's 40 ms lockout can't be trusted to part strokes closer than this. */
+export const FREE_WITHIN_SECONDS = 0.05;
+const FLOAT_NOISE = 1e-9;
+
+/** A diddle's letter names both of its strokes; a longer roll's names only the first. */
+function handOf(event: MusicEvent, strokeIndex: number, count: number): Hand | null {
+  const letters = event.stickingText?.toUpperCase() ?? '';
+  if (count > 1 && letters.length === count && /^[RL]+$/.test(letters)) {
+    return letters[strokeIndex] === 'R' ? 'R' : 'L';
+  }
+  return strokeIndex === 0 || count === 2 ? event.sticking : null;
+}
+
+/** Every stroke of a part in one pass, cues included, in pass time. */
+export function partStrokes(
+  part: Part,
+  loop: Loop,
+  secondsAt: Timeline['secondsAt'],
+): TimedStroke[] {
+  const strokes: TimedStroke[] = [];
+  for (let measureIndex = loop.start - 1; measureIndex < loop.end; measureIndex++) {
+    part.measures[measureIndex].events.forEach((event, eventIndex) => {
+      if (event.rest || event.tied) return;
+      const count = strokeCount(event);
+      let seconds = secondsAt(measureIndex, event.beat);
+      for (let strokeIndex = 0; strokeIndex < count; strokeIndex++) {
+        const endBeat = exact(event.beat + (event.duration * (strokeIndex + 1)) / count);
+        const endSeconds = secondsAt(measureIndex, endBeat);
+        strokes.push({
+          seconds,
+          lengthSeconds: endSeconds - seconds,
+          measureIndex,
+          eventIndex,
+          event,
+          strokeIndex,
+          strokeCount: count,
+          hand: handOf(event, strokeIndex, count),
+        });
+        seconds = endSeconds;
+      }
+    });
+  }
+  return strokes;
+}
+
+export function playerStrokes(strokes: TimedStroke[], bassDrum: number | null): PlayerStroke[] {
+  let lastScoredSeconds = -Infinity;
+  return strokes
+    .filter(({ event }) => !event.cue && isPlayedOn(event, bassDrum))
+    .map((stroke) => {
+      const free = stroke.seconds - lastScoredSeconds < FREE_WITHIN_SECONDS - FLOAT_NOISE;
+      if (!free) lastScoredSeconds = stroke.seconds;
+      return { ...stroke, free };
+    });
+}
