@@ -1,0 +1,11 @@
+/** Every document carries this as `format`. */
+export const CLOUD_FORMAT = 1;
+
+export interface CloudDoc {
+  format: typeof CLOUD_FORMAT;
+}
+
+/** A Firestore timestamp, from either SDK. */
+export interface ServerTime {
+  toMillis(): number;
+}
