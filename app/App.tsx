@@ -5,6 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import ErrorBoundary from 'react-native-error-boundary';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { FONT_FILES } from '@/theme/fontFiles';
+import { Gate } from './features/account/Gate';
 import { Navigation } from './navigation/Navigation';
 import { CrashScreen } from './shell/CrashScreen';
 import { Providers } from './shell/Providers';
@@ -24,7 +25,9 @@ export function App(): ReactElement | null {
     <Providers>
       <StatusBar style="auto" />
       <ErrorBoundary FallbackComponent={CrashScreen}>
-        <Navigation />
+        <Gate>
+          <Navigation />
+        </Gate>
       </ErrorBoundary>
     </Providers>
   );

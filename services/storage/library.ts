@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { musicSchema, partInfoSchema } from '@/core/music/schema';
+import { summarize } from '@/core/music/summary';
+import { type Music, type Piece, type PieceSummary, VISIBILITIES } from '@/core/music/types';
+import type { Change, Reader, Slot } from './folder';
+
+export type Sharing = Pick<Piece, 'visibility' | 'lineId' | 'deleted'>;
+
+export const PRIVATE: Sharing = { visibility: 'private', lineId: null, deleted: false };
+
+const summarySchema = musicSchema.extend({
+  id: z.string(),
+  ownerId: z.string(),
+  visibility: z.enum(VISIBILITIES),
+  lineId: z.string().nullable(),
+  sourcePieceId: z.string().nullable(),
+  updatedAt: z.number(),
+  deleted: z.boolean(),
+  parts: z.array(partInfoSchema),
+  measureCount: z.int(),
+}) satisfies z.ZodType<PieceSummary>;
+
+const entrySchema = z.object({
+  summary: summarySchema,
+  /** Names this version of the music. Each save makes a new one. */
+  revision: z.string(),
+  /** The server's revision that this device last held; null before the first upload. */
+  serverRevision: z.string().nullable(),
+  /** A change of sharing, or a delete, that the server has yet to confirm. */
+  unsentSharing: z.object({ wasShared: z.boolean() }).nullable(),
+});
+
+export type LibraryEntry = z.infer<typeof entrySchema>;
+
+/** Every piece, without its measures. A deleted one stays until the server knows. */
+export const LIBRARY: Slot<LibraryEntry[]> = {
+  key: 'library',
+  label: 'your list of pieces',
+  schema: z.array(entrySchema),
+  empty: [],
+  hasSpare: true,
+};
+
+function musicSlot({ id, title }: PieceSummary): Slot<Music | null> {
+  return { key: `music/${id}`, label: `“${title}”`, schema: musicSchema, empty: null };
+}
+
+export async function findEntry(reader: Reader, id: string): Promise<LibraryEntry | undefined> {
+  return (await reader.read(LIBRARY)).find(({ summary }) => summary.id === id);
+}
+
+/** Null when its record is damaged. */
+export function readMusic(reader: Reader, { summary }: LibraryEntry): Promise<Music | null> {
+  return reader.read(musicSlot(summary));
+}
+
+export async function putEntry(change: Change, entry: LibraryEntry, music?: Music): Promise<void> {
+  const others = (await change.read(LIBRARY)).filter(
+    ({ summary }) => summary.id !== entry.summary.id,
+  );
+  change.write(LIBRARY, [...others, entry]);
+  if (music) change.write(musicSlot(entry.summary), music);
+}
+
+export async function removeEntry(change: Change, { summary }: LibraryEntry): Promise<void> {
+  const others = (await change.read(LIBRARY)).filter((entry) => entry.summary.id !== summary.id);
+  change.write(LIBRARY, others);
+  change.remove(musicSlot(summary));
+}
+
+/** A private piece that the server has never seen. */
+export function newEntry(
+  music: Music,
+  identity: Pick<Piece, 'id' | 'ownerId' | 'sourcePieceId'>,
+): LibraryEntry {
+  return {
+    summary: summarize({ ...music, ...identity, ...PRIVATE, updatedAt: Date.now() }),
+    revision: identity.id,
+    serverRevision: null,
+    unsentSharing: null,
+  };
+}
+
+export function withMusic(entry: LibraryEntry, music: Music, revision: string): LibraryEntry {
+  const summary = summarize({ ...entry.summary, ...music, updatedAt: Date.now() });
+  return { ...entry, summary, revision };
+}
+
+export function withSharing(entry: LibraryEntry, sharing: Sharing): LibraryEntry {
+  const wasShared = entry.unsentSharing?.wasShared || entry.summary.visibility !== 'private';
+  return { ...entry, summary: { ...entry.summary, ...sharing }, unsentSharing: { wasShared } };
+}
