@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
+import { bookPiece, isBookId } from '@/core/book/book';
 import { musicSchema } from '@/core/music/schema';
 import type { Music, Piece, PieceSummary, Visibility } from '@/core/music/types';
 import type { Change } from '@/services/storage/folder';
@@ -51,6 +52,7 @@ watch('account', LIBRARY, (entries) =>
 
 /** A piece of the library or the book, with its measures. */
 export async function loadPiece(id: string): Promise<Piece> {
+  if (isBookId(id)) return bookPiece(id);
   const folder = currentFolder();
   const entry = await findEntry(folder, id);
   if (!entry || entry.summary.deleted) throw new Error(GONE);
