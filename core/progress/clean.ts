@@ -1,6 +1,6 @@
 import type { Rep } from './rep';
 
-const CLEAN_SCORE_PCT = 90;
+export const CLEAN_SCORE_PCT = 90;
 const CLEAN_HITS_PCT = 80;
 const NOTES_PER_SLIP = 25;
 const LOWEST_MEASURE_PCT = 70;

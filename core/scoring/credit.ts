@@ -1,13 +1,13 @@
 import { clamp } from '../statistics';
 
+/** Keeps a value that is exactly on a limit from crossing it in the last digit. */
+export const FLOAT_NOISE = 1e-9;
+
 export const HIT_MS = 25;
-export const WINDOW_MS = 100;
-export const WINDOW_SECONDS = WINDOW_MS / 1000;
+const WINDOW_MS = 100;
+export const WINDOW_SECONDS = WINDOW_MS / 1000 + FLOAT_NOISE;
 export const LEAST_CREDIT = 0.3;
 export const EXTRA_COST = 0.05;
-
-/** Keeps a score of exactly 92.5 from rounding down over the last digit of a sum. */
-const FLOAT_NOISE = 1e-9;
 
 /** Full for a hit, then falling in a straight line to the window's edge. */
 export function creditFor(errorMs: number): number {

@@ -47,3 +47,11 @@ export interface RepResult extends RepCounts {
   strokes: StrokeResult[];
   measures: MeasureResult[];
 }
+
+export type FindingKind = 'hand' | 'accent' | 'diddle' | 'entrance' | 'drift' | 'measures' | 'lean';
+
+/** One thing to fix, in a sentence for the player. */
+export interface Finding {
+  kind: FindingKind;
+  text: string;
+}

@@ -1,0 +1,48 @@
+import type { Sample } from './samples';
+import type { Suspect } from './suspects';
+
+/** How well a suspect explains a rep's errors. */
+export interface Fit {
+  suspect: Suspect;
+  /** How much later its strokes are than the others. */
+  gapMs: number;
+  /** The others' mean error. */
+  othersMs: number;
+  /** Its evidence, less its bar. */
+  margin: number;
+}
+
+/** With fewer on either side, one slip would pass for a habit. */
+export const MIN_STROKES = 6;
+/** The microphone's own scatter, which keeps the evidence finite for a machine-like player. */
+const LEAST_VARIANCE = 1;
+
+/**
+ * Fits a straight line of error against share. The evidence is the likelihood-ratio statistic, which
+ * is chi-squared when there is no fault. `variance` is that of all the samples' errors.
+ */
+export function fitOf(suspect: Suspect, samples: Sample[], variance: number): Fit | null {
+  let count = 0;
+  let shares = 0;
+  let squares = 0;
+  let errors = 0;
+  let products = 0;
+  for (const sample of samples) {
+    const share = suspect.share(sample);
+    if (share === null) continue;
+    count++;
+    shares += share;
+    squares += share * share;
+    errors += sample.errorMs;
+    products += share * sample.errorMs;
+  }
+  if (Math.min(shares, count - shares) < MIN_STROKES) return null;
+
+  const shareScatter = squares - (shares * shares) / count;
+  const gapMs = (products - (shares * errors) / count) / shareScatter;
+  const errorScatter = (samples.length - 1) * (variance + LEAST_VARIANCE);
+  const explained = (gapMs * gapMs * shareScatter) / errorScatter;
+  const evidence = -(samples.length - 2) * Math.log1p(-explained);
+  const othersMs = (errors - gapMs * shares) / count;
+  return { suspect, gapMs, othersMs, margin: evidence - suspect.bar };
+}
