@@ -1,12 +1,40 @@
 import { DRUMS, type Piece } from '../music/types';
+import { CADENCES } from './exercises/cadences';
+import { DIDDLES } from './exercises/diddles';
+import { FLAMS } from './exercises/flams';
+import { GRIDS } from './exercises/grids';
+import { ROLLS } from './exercises/rolls';
 import { SECTIONALS } from './exercises/sectionals';
 import { STROKES } from './exercises/strokes';
+import { TIMING } from './exercises/timing';
 import { readPart } from './readPart';
+import { DIDDLE_RUDIMENTS } from './rudiments/diddles';
+import { DRAG_RUDIMENTS } from './rudiments/drags';
+import { FLAM_RUDIMENTS } from './rudiments/flams';
+import { ROLL_RUDIMENTS } from './rudiments/rolls';
 import type { BookEntry, Chapter } from './types';
 
-export const EXERCISE_CHAPTERS: Chapter[] = [STROKES, SECTIONALS];
+export const EXERCISE_CHAPTERS: Chapter[] = [
+  STROKES,
+  TIMING,
+  ROLLS,
+  DIDDLES,
+  GRIDS,
+  FLAMS,
+  SECTIONALS,
+  CADENCES,
+];
 
-export const BOOK: BookEntry[] = EXERCISE_CHAPTERS.flatMap(({ entries }) => entries);
+export const RUDIMENT_CHAPTERS: Chapter[] = [
+  ROLL_RUDIMENTS,
+  DIDDLE_RUDIMENTS,
+  FLAM_RUDIMENTS,
+  DRAG_RUDIMENTS,
+];
+
+export const BOOK: BookEntry[] = [...EXERCISE_CHAPTERS, ...RUDIMENT_CHAPTERS].flatMap(
+  ({ entries }) => entries,
+);
 
 export function isBookId(pieceId: string): boolean {
   return pieceId.startsWith('book-');

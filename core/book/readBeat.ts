@@ -24,17 +24,16 @@ const SIGNS: Record<string, Partial<MusicEvent>> = {
   _: { tenuto: true },
 };
 
-function tupletFor(beatLength: number, slotCount: number): Tuplet | null {
-  const slotLength = beatLength / slotCount;
+function tupletFor(length: number, slotCount: number): Tuplet | null {
+  const slotLength = length / slotCount;
   const halvesEvenly = Number.isInteger(slotLength * 64);
   if (halvesEvenly) return null;
-  return { actual: slotCount, normal: beatLength / (2 * noteValue(slotLength).base) };
+  return { actual: slotCount, normal: length / (2 * noteValue(slotLength).base) };
 }
 
-/** Reads one word, such as `Rlrr` or `r--l`, whose slots share the beat evenly. */
-export function readBeat(word: string, { start, length }: Beat): MusicEvent[] {
-  if (word.replace(SLOT, '') !== '') throw new Error(`"${word}" is not a beat.`);
-  const written = [...word.matchAll(SLOT)].map(([, signs, dashes]) => ({
+function readSlots(text: string, start: number, length: number): MusicEvent[] {
+  if (!text || text.replace(SLOT, '')) throw new Error(`"${text}" is not a rhythm.`);
+  const written = [...text.matchAll(SLOT)].map(([, signs, dashes]) => ({
     signs,
     slots: 1 + dashes.length,
   }));
@@ -48,4 +47,11 @@ export function readBeat(word: string, { start, length }: Beat): MusicEvent[] {
     beat = exact(beat + event.duration);
     return event;
   });
+}
+
+/** Reads one word, such as `Rlrr` or `r--l`. Commas part it evenly first, as in `rlr,L`. */
+export function readBeat(word: string, { start, length }: Beat): MusicEvent[] {
+  const groups = word.split(',');
+  const share = length / groups.length;
+  return groups.flatMap((text, index) => readSlots(text, start + index * share, share));
 }

@@ -1,15 +1,12 @@
 import type { Drum, TimeSig } from '../music/types';
 
-export const LEVELS = ['Beginner', 'Intermediate', 'Advanced'] as const;
-export type Level = (typeof LEVELS)[number];
-
 /** An exercise or a rudiment. Its notes stay text until it is opened. */
 export interface BookEntry {
   /** Reps are stored under it, so it never changes. */
   id: `book-${string}`;
   title: string;
   trains: string;
-  level: Level;
+  level: 'Beginner' | 'Intermediate' | 'Advanced';
   startTempo: number;
   goalTempo: number;
   /** 4/4 when left out. */
