@@ -6,13 +6,23 @@ import {
   MAX_MEASURES,
   MAX_METER_COUNT,
   MAX_PARTS,
+  MAX_PARTS_IN_FILE,
+  MAX_SOUNDS_IN_PART,
   MAX_TEXT_LENGTH,
   MAX_TITLE_LENGTH,
 } from './limits';
 import { measureLength } from './meter';
 import { exact, exactSum } from './quarters';
 import { MAX_TEMPO, MIN_TEMPO } from './tempo';
-import { DRUMS, type Measure, type Music, type MusicEvent, type Part } from './types';
+import {
+  DRUMS,
+  type Measure,
+  type Music,
+  type MusicEvent,
+  type MusicSource,
+  type Part,
+  STROKE_KINDS,
+} from './types';
 
 const flag = z.literal(true).optional();
 const text = z.string().max(MAX_TEXT_LENGTH);
@@ -118,6 +128,24 @@ function shareMeasures([first, ...others]: Part[]): boolean {
   );
 }
 
+const soundChoiceSchema = z.object({
+  key: text,
+  stroke: z.enum(STROKE_KINDS),
+  drumNumber: drumNumber.nullable(),
+});
+
+const partChoiceSchema = z.object({
+  partId: text,
+  name: text,
+  drum: z.enum(DRUMS).nullable(),
+  sounds: z.array(soundChoiceSchema).max(MAX_SOUNDS_IN_PART),
+});
+
+const sourceSchema = z.object({
+  choices: z.array(partChoiceSchema).max(MAX_PARTS_IN_FILE),
+  checksum: z.int(),
+}) satisfies z.ZodType<MusicSource>;
+
 export const musicSchema = z.object({
   title: titleSchema,
   defaultTempo: z.int().min(MIN_TEMPO).max(MAX_TEMPO),
@@ -130,4 +158,5 @@ export const musicSchema = z.object({
       (parts) => new Set(parts.map(({ id }) => id)).size === parts.length,
       'Two parts have the same id.',
     ),
+  source: sourceSchema.optional(),
 }) satisfies z.ZodType<Music>;

@@ -111,12 +111,42 @@ export interface Part extends PartInfo {
   drumCount?: number;
 }
 
+export const STROKE_KINDS = ['hit', 'shot', 'rim', 'stick', 'buzz', 'cue'] as const;
+export type StrokeKind = (typeof STROKE_KINDS)[number];
+
+/** What a staff position and notehead of an imported file stand for. */
+export interface SoundMeaning {
+  stroke: StrokeKind;
+  /** The tenor or bass drum. Null on a snare, and for a bass unison. */
+  drumNumber: number | null;
+}
+
+/** What the user made of one part of an imported file. */
+export interface PartChoice {
+  /** The id that the part has in the piece. */
+  partId: string;
+  /** Its name in the file. */
+  name: string;
+  /** Null leaves the part out. */
+  drum: Drum | null;
+  /** Only the sounds that the user set; the others are guessed. */
+  sounds: (SoundMeaning & { key: string })[];
+}
+
+/** What an imported piece remembers, so that a revised file comes in the same way. */
+export interface MusicSource {
+  choices: PartChoice[];
+  /** Of the parts as imported. Once they are edited, it no longer matches. */
+  checksum: number;
+}
+
 /** What is played: a straight list of measures, shared in length and meter by all parts. */
 export interface Music {
   title: string;
   /** In the beat that a drummer counts in the first measure. */
   defaultTempo: number;
   parts: Part[];
+  source?: MusicSource;
 }
 
 export const VISIBILITIES = ['private', 'line', 'public'] as const;
