@@ -1,0 +1,29 @@
+import type { MusicEvent } from '../../music/types';
+import { type GlyphName, glyphOf } from '../glyphs';
+import type { PlacedNote } from '../notes';
+import type { Pen } from '../pen';
+
+// Each with the gap above it.
+const ACCENT_HEIGHT = 1.35;
+const TENUTO_HEIGHT = 0.5;
+/** Lifts a lone tenuto to the level of the accents' points. */
+const TENUTO_LIFT = 0.4;
+
+export const ARTICULATION_HALF_WIDTH = glyphOf('articAccentAbove').right / 2;
+
+export function articulationsHeight({ rest, accent, marcato, tenuto }: MusicEvent): number {
+  if (rest || !(accent || marcato || tenuto)) return 0;
+  return ACCENT_HEIGHT + (tenuto && (accent || marcato) ? TENUTO_HEIGHT : 0);
+}
+
+export function drawArticulations(pen: Pen, { event, x }: PlacedNote, baseline: number): void {
+  const { rest, accent, marcato, tenuto } = event;
+  if (rest) return;
+  const draw = (name: GlyphName, lift: number): void =>
+    pen.glyph('articulation', name, x - glyphOf(name).right / 2, baseline - lift);
+  const isAccented = accent || marcato;
+  if (tenuto) draw('articTenutoAbove', isAccented ? 0 : TENUTO_LIFT);
+  if (isAccented) {
+    draw(marcato ? 'articMarcatoAbove' : 'articAccentAbove', tenuto ? TENUTO_HEIGHT : 0);
+  }
+}

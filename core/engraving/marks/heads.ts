@@ -1,0 +1,58 @@
+import { THICKNESS } from '../metrics';
+import type { Note, PlacedNote } from '../notes';
+import type { Pen } from '../pen';
+
+const DOT_GAP = 0.3;
+const DOT_PITCH = 0.7;
+const LEDGER_Y = -1;
+const LEDGER_OVERHANG = 0.3;
+
+function displacement({ halfWidth }: Note): number {
+  return 2 * halfWidth - THICKNESS.stem;
+}
+
+function ledgerOverhang({ heads }: Note): number {
+  return heads[heads.length - 1].y === LEDGER_Y ? LEDGER_OVERHANG : 0;
+}
+
+export function headsLeft(note: Note): number {
+  return note.halfWidth + ledgerOverhang(note);
+}
+
+export function headsRight(note: Note): number {
+  return headsLeft(note) + (note.heads.some((head) => head.displaced) ? displacement(note) : 0);
+}
+
+export function dotsRight(note: Note): number {
+  return headsRight(note) + note.dots * DOT_PITCH;
+}
+
+/** A dot sits in the space of its head, or above its line. Heads a step apart may share one. */
+function drawDots(pen: Pen, note: PlacedNote, isFaint: (drum: number | null) => boolean): void {
+  const left = note.x + headsRight(note) + DOT_GAP;
+  let y = Infinity;
+  for (const head of note.heads) {
+    const space = Math.ceil(head.y) - 0.5;
+    if (space === y) continue;
+    y = space;
+    for (let dot = 0; dot < note.dots; dot++) {
+      pen.faintIf(isFaint(head.drum)).glyph('dot', 'augmentationDot', left + dot * DOT_PITCH, y);
+    }
+  }
+}
+
+/** A note's heads, or its rest, with dots and ledger line. */
+export function drawHeads(pen: Pen, note: PlacedNote, bassDrum: number | null): void {
+  const isFaint = (drum: number | null): boolean =>
+    bassDrum !== null && drum !== null && drum !== bassDrum;
+  const role = note.event.rest ? 'rest' : 'head';
+  for (const { y, drum, displaced } of note.heads) {
+    const left = note.x - note.halfWidth + (displaced ? displacement(note) : 0);
+    pen.faintIf(isFaint(drum)).glyph(role, note.symbol, left, y, note.size);
+    if (y === LEDGER_Y) {
+      const right = left + 2 * note.halfWidth + LEDGER_OVERHANG;
+      pen.band('ledger', [left - LEDGER_OVERHANG, y], [right, y], THICKNESS.thinLine);
+    }
+  }
+  if (note.dots > 0) drawDots(pen, note, isFaint);
+}

@@ -1,0 +1,87 @@
+import type { Beat } from '../../music/meter';
+import type { MusicEvent, Tuplet } from '../../music/types';
+import { digitGlyphs, type GlyphName, rowWidth } from '../glyphs';
+import { THICKNESS } from '../metrics';
+import type { PlacedNote } from '../notes';
+import type { Pen } from '../pen';
+import { type Run, runsOf, wholeRun } from '../runs';
+import { stemX } from './stems';
+
+export interface Bracket extends Run {
+  /** 0 for the outermost. */
+  depth: number;
+  /** 0 for the lowest: a bracket sits above those inside it. */
+  row: number;
+  label: GlyphName[];
+}
+
+export const TUPLET_ROW_HEIGHT = 1.65;
+const LABEL_SIZE = 0.85;
+const LABEL_HEIGHT = 1.3;
+const LABEL_MARGIN = 0.35;
+const HOOK_LENGTH = 0.65;
+
+/** A bare number means the next power of two below it, or, in a compound meter, a multiple of 3. */
+function labelOf({ actual, normal }: Tuplet, isCompound: boolean): GlyphName[] {
+  const isUsual =
+    (Number.isInteger(Math.log2(normal)) && normal < actual && actual < 2 * normal) ||
+    (isCompound && normal % 3 === 0);
+  const number = digitGlyphs('tuplet', actual);
+  return isUsual ? number : [...number, 'tupletColon', ...digitGlyphs('tuplet', normal)];
+}
+
+export function bracketsOf(events: MusicEvent[], beats: Beat[]): Bracket[] {
+  const isCompound = beats.every(({ length }) => length % 0.375 === 0);
+  const bracketsIn = (within: Run, depth: number): Bracket[] => {
+    const tuplets = events.map((event) => event.tuplets?.[depth]);
+    const startsAnew = (i: number): boolean =>
+      tuplets[i]?.start ||
+      tuplets[i]?.actual !== tuplets[i - 1]?.actual ||
+      tuplets[i]?.normal !== tuplets[i - 1]?.normal;
+    return runsOf(within, (i) => tuplets[i] !== undefined, startsAnew).flatMap((run) => {
+      const inner = bracketsIn(run, depth + 1);
+      const row = Math.max(0, ...inner.map((bracket) => bracket.row + 1));
+      return [{ ...run, depth, row, label: labelOf(tuplets[run.first]!, isCompound) }, ...inner];
+    });
+  };
+  return bracketsIn(wholeRun(events), 0);
+}
+
+/** Whether a bracket starts or ends just before this note. */
+export function isBracketEdge(brackets: Bracket[], index: number): boolean {
+  return brackets.some(({ first, last }) => index === first || index === last + 1);
+}
+
+export function labelRoom({ label }: Bracket): number {
+  return rowWidth(label, LABEL_SIZE) + 2 * LABEL_MARGIN;
+}
+
+function drawArm(pen: Pen, hookX: number, innerX: number, y: number): void {
+  const { thinLine } = THICKNESS;
+  pen.rectangle('bracket', Math.min(hookX, innerX), y, Math.abs(innerX - hookX), thinLine);
+  pen.rectangle('bracket', hookX < innerX ? hookX : hookX - thinLine, y, thinLine, HOOK_LENGTH);
+}
+
+/** A tuplet that is exactly one beamed group needs only its number. */
+export function drawTuplet(
+  pen: Pen,
+  bracket: Bracket,
+  notes: PlacedNote[],
+  beamGroups: Run[],
+  lowestBaseline: number,
+): void {
+  const first = notes[bracket.first];
+  const last = notes[bracket.last];
+  const room = labelRoom(bracket);
+  const left = first.x - first.halfWidth;
+  const right = Math.max(last.x + last.halfWidth, left + room);
+  const isBeamed = beamGroups.some(
+    (run) => run.first === bracket.first && run.last === bracket.last,
+  );
+  const centre = Math.min(((isBeamed ? stemX(first) : left) + right) / 2, right - room / 2);
+  const baseline = lowestBaseline - bracket.row * TUPLET_ROW_HEIGHT;
+  pen.glyphRow('tuplet', bracket.label, centre - room / 2 + LABEL_MARGIN, baseline, LABEL_SIZE);
+  if (isBeamed || right - left < room + 2 * THICKNESS.thinLine) return;
+  drawArm(pen, left, centre - room / 2, baseline - LABEL_HEIGHT / 2);
+  drawArm(pen, right, centre + room / 2, baseline - LABEL_HEIGHT / 2);
+}

@@ -1,0 +1,183 @@
+import { beamCount, noteValue, valueLength, writtenLength } from '../music/events';
+import { drumsStruck, isUnison, kitSize } from '../music/kit';
+import type { Measure, MusicEvent, Part } from '../music/types';
+import { clamp } from '../statistics';
+import { type GlyphName, glyphOf } from './glyphs';
+import { MIDDLE_LINE } from './metrics';
+
+export interface Head {
+  y: number;
+  /** Null for a unison or a rest. */
+  drum: number | null;
+  /** On the right of the stem, to clear the head a step below. */
+  displaced: boolean;
+}
+
+/** How an event is written. Horizontal measures are from the centre of its head. */
+export interface Note {
+  event: MusicEvent;
+  /** Its head, or its rest. */
+  symbol: GlyphName;
+  size: number;
+  halfWidth: number;
+  /** From the lowest up. */
+  heads: Head[];
+  graceYs: number[];
+  /** The top of the highest head and the bottom of the lowest. */
+  top: number;
+  bottom: number;
+  /** Where the stem leaves the lowest head; null with no stem. */
+  stemFoot: number | null;
+  /** Beams or flags. */
+  beams: number;
+  dots: number;
+  /** A rest for the whole measure. */
+  fillsMeasure: boolean;
+}
+
+export interface PlacedNote extends Note {
+  x: number;
+  /** Where its time ends: at the next head, or at the barline. */
+  endX: number;
+  faint: boolean;
+}
+
+/** A line's notes, for the marks that run from one to another. */
+export interface NoteLine {
+  notes: PlacedNote[];
+  /** The events on either side of the line. */
+  before: MusicEvent | undefined;
+  after: MusicEvent | undefined;
+}
+
+interface HeadStyle {
+  /** From the double whole down. The last serves for all shorter values. */
+  symbols: GlyphName[];
+  /** Where a stem meets the head, from its centre. */
+  stemY: number;
+  unisonSize: number;
+}
+
+const HEAD_STYLES = {
+  plain: {
+    symbols: ['noteheadDoubleWhole', 'noteheadWhole', 'noteheadHalf', 'noteheadBlack'],
+    stemY: -0.17,
+    unisonSize: 1,
+  },
+  shot: {
+    symbols: ['noteheadXDoubleWhole', 'noteheadXWhole', 'noteheadXHalf', 'noteheadXBlack'],
+    stemY: -0.42,
+    unisonSize: 1.5,
+  },
+  rim: {
+    symbols: [
+      'noteheadCircleXDoubleWhole',
+      'noteheadCircleXWhole',
+      'noteheadCircleXHalf',
+      'noteheadCircleX',
+    ],
+    stemY: 0,
+    unisonSize: 1.6,
+  },
+  stick: {
+    symbols: [
+      'noteheadTriangleUpDoubleWhole',
+      'noteheadTriangleUpWhole',
+      'noteheadTriangleUpHalf',
+      'noteheadTriangleUpBlack',
+    ],
+    stemY: 0.48,
+    unisonSize: 1.4,
+  },
+  slash: {
+    symbols: [
+      'noteheadSlashWhiteDoubleWhole',
+      'noteheadSlashWhiteWhole',
+      'noteheadSlashWhiteHalf',
+      'noteheadSlashHorizontalEnds',
+    ],
+    stemY: -0.95,
+    unisonSize: 0.9,
+  },
+} satisfies Record<string, HeadStyle>;
+
+const RESTS: GlyphName[] = [
+  'restDoubleWhole',
+  'restWhole',
+  'restHalf',
+  'restQuarter',
+  'rest8th',
+  'rest16th',
+  'rest32nd',
+  'rest64th',
+  'rest128th',
+  'rest256th',
+];
+
+const WHOLE = { base: 4, dots: 0 };
+const MAX_BEAMS = 6;
+const CUE_SIZE = 0.68;
+const SNARE_Y = 1.5;
+const TENOR_YS = [0.5, 1.5, 2.5, 3.5, -0.5, -1];
+const TOP_BASS_Y = -0.5;
+const MAX_BASSES_ON_SPACES = 6;
+
+function drumY(drum: number, part: Part): number {
+  if (part.drum === 'snare') return SNARE_Y;
+  if (part.drum === 'tenors') return TENOR_YS[Math.min(drum, TENOR_YS.length) - 1];
+  return TOP_BASS_Y + (drum - 1) * (kitSize(part) > MAX_BASSES_ON_SPACES ? 0.5 : 1);
+}
+
+function symbolFor(base: number, symbols: GlyphName[]): GlyphName {
+  return symbols[clamp(3 - Math.round(Math.log2(base)), 0, symbols.length - 1)];
+}
+
+function drumHeads(event: MusicEvent, part: Part): Head[] {
+  const heads = drumsStruck(event, part)
+    .map((drum) => ({ y: drumY(drum, part), drum, displaced: false }))
+    .sort((a, b) => b.y - a.y);
+  for (let i = 1; i < heads.length; i++) {
+    heads[i].displaced = heads[i - 1].y - heads[i].y < 1 && !heads[i - 1].displaced;
+  }
+  return heads;
+}
+
+function noteOf(event: MusicEvent, part: Part, fillsMeasure: boolean): Note {
+  const value = fillsMeasure ? WHOLE : noteValue(writtenLength(event));
+  const unison = !event.rest && isUnison(event, part);
+  const style = HEAD_STYLES[event.rim ? 'shot' : (event.click ?? (unison ? 'slash' : 'plain'))];
+  const symbol = symbolFor(value.base, event.rest ? RESTS : style.symbols);
+  const size = (event.cue ? CUE_SIZE : 1) * (unison ? style.unisonSize : 1);
+  const heads =
+    event.rest || unison
+      ? [{ y: symbol === 'restWhole' ? 1 : MIDDLE_LINE, drum: null, displaced: false }]
+      : drumHeads(event, part);
+  const highestY = heads[heads.length - 1].y;
+  const { top, right, bottom } = glyphOf(symbol, size);
+  const graces = event.rest ? [] : (event.graces ?? []);
+  return {
+    event,
+    symbol,
+    size,
+    halfWidth: right / 2,
+    heads,
+    graceYs: graces.map(({ drum }) => (drum ? drumY(drum, part) : highestY)),
+    top: highestY + top,
+    bottom: heads[0].y + bottom,
+    stemFoot: event.rest || value.base >= WHOLE.base ? null : heads[0].y + style.stemY * size,
+    beams: Math.min(beamCount(value), MAX_BEAMS),
+    dots: value.dots,
+    fillsMeasure,
+  };
+}
+
+/** A silent pickup shows its true length, when one rest can. */
+function isMeasureRest({ events, length }: Measure): boolean {
+  if (events.length !== 1 || !events[0].rest) return false;
+  return length === undefined || valueLength(noteValue(length)) !== length;
+}
+
+export function notesOf(measure: Measure, part: Part): Note[] {
+  const fillsMeasure = isMeasureRest(measure);
+  return measure.events.map((event) => noteOf(event, part, fillsMeasure));
+}

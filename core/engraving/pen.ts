@@ -1,0 +1,97 @@
+import { type GlyphName, glyphOf, rounded } from './glyphs';
+import { THICKNESS } from './metrics';
+import { ASCENT, DESCENT, textWidth } from './text';
+import type { Box, Role, Shape } from './types';
+
+type Point = readonly [x: number, y: number];
+
+/**
+ * Takes positions on a full-size staff whose top line is y = 0, and adds shapes in the line's own.
+ * Outlines run anticlockwise, as the music symbols do, so overlaps in one path stay filled.
+ */
+export class Pen {
+  constructor(
+    private readonly scale: number,
+    private readonly lineTop: number,
+    readonly shapes: Shape[] = [],
+    private readonly faint = false,
+  ) {}
+
+  faintIf(faint: boolean): Pen {
+    return faint === this.faint ? this : new Pen(this.scale, this.lineTop, this.shapes, faint);
+  }
+
+  lineY(y: number): number {
+    return (y - this.lineTop) * this.scale;
+  }
+
+  glyph(role: Role, name: GlyphName, x: number, y: number, size = 1): void {
+    const { left, top, right, bottom } = glyphOf(name, size);
+    const { outline } = glyphOf(name, size * this.scale);
+    this.path(role, x, y, outline, this.box(x + left, y + top, x + right, y + bottom));
+  }
+
+  glyphRow(role: Role, names: readonly GlyphName[], left: number, y: number, size = 1): void {
+    let x = left;
+    for (const name of names) {
+      this.glyph(role, name, x, y, size);
+      x += glyphOf(name, size).advance;
+    }
+  }
+
+  rectangle(role: Role, left: number, top: number, width: number, height: number): void {
+    const outline = `l${this.step(0, height)}l${this.step(width, 0)}l${this.step(0, -height)}z`;
+    this.path(role, left, top, outline, this.box(left, top, left + width, top + height));
+  }
+
+  /** A sloping band with upright ends, from left to right. */
+  band(role: Role, [x1, y1]: Point, [x2, y2]: Point, thickness: number): void {
+    const half = thickness / 2;
+    const slope = this.step(x2 - x1, y2 - y1);
+    const outline = `l${this.step(0, thickness)}l${slope}l${this.step(0, -thickness)}z`;
+    const box = this.box(x1, Math.min(y1, y2) - half, x2, Math.max(y1, y2) + half);
+    this.path(role, x1, y1 - half, outline, box);
+  }
+
+  /** A tie or slur from left to right, which hangs `sag` below its ends. */
+  arc(role: Role, [x1, y1]: Point, [x2, y2]: Point, sag: number): void {
+    const curve = (dx: number, dy: number, depth: number): string => {
+      // A cubic reaches three quarters of the way to its handles.
+      const handle = (share: number): string => this.step(dx * share, dy * share + depth / 0.75);
+      return `c${handle(0.2)} ${handle(0.8)} ${this.step(dx, dy)}`;
+    };
+    const outline = `${curve(x2 - x1, y2 - y1, sag)}${curve(x1 - x2, y1 - y2, sag - THICKNESS.tie)}z`;
+    this.path(role, x1, y1, outline, this.box(x1, Math.min(y1, y2), x2, Math.max(y1, y2) + sag));
+  }
+
+  text(role: Role, text: string, x: number, y: number, size: number): void {
+    this.shapes.push({
+      kind: 'text',
+      role,
+      box: this.box(x, y - ASCENT * size, x + textWidth(text, size), y + DESCENT * size),
+      faint: this.faint,
+      text,
+      x: rounded(x * this.scale),
+      y: rounded(this.lineY(y)),
+      size: rounded(size * this.scale),
+    });
+  }
+
+  private path(role: Role, x: number, y: number, outline: string, box: Box): void {
+    const d = `M${this.step(x, y - this.lineTop)}${outline}`;
+    this.shapes.push({ kind: 'path', role, box, faint: this.faint, d });
+  }
+
+  private step(dx: number, dy: number): string {
+    return `${rounded(dx * this.scale)} ${rounded(dy * this.scale)}`;
+  }
+
+  private box(left: number, top: number, right: number, bottom: number): Box {
+    return {
+      left: left * this.scale,
+      top: this.lineY(top),
+      right: right * this.scale,
+      bottom: this.lineY(bottom),
+    };
+  }
+}
