@@ -34,12 +34,14 @@ export const SAMPLE_NAMES = [
 
 export type SampleName = (typeof SAMPLE_NAMES)[number];
 
+export type BySample<Value> = Record<SampleName, Value>;
+
 export const SAMPLE_FILE_RATE = 48_000;
 
 /** Every sample, in mono at one rate. */
 export interface SampleBank {
   sampleRate: number;
-  samples: Record<SampleName, Float32Array>;
+  samples: BySample<Float32Array>;
 }
 
 /** One sample, played whole from the frame nearest to `seconds`. The output is the sum of these. */
@@ -47,6 +49,11 @@ export interface Sound {
   seconds: number;
   sample: SampleName;
   gain: number;
+}
+
+export function bySample<Value>(valueOf: (name: SampleName, i: number) => Value): BySample<Value> {
+  const entries = SAMPLE_NAMES.map((name, i) => [name, valueOf(name, i)]);
+  return Object.fromEntries(entries);
 }
 
 /** Sounds that are turned all the way down are left out. */

@@ -1,8 +1,10 @@
+import type { TakeVerdict } from '@/core/listening/types';
 import type { Mix } from '@/core/sound/mix';
 import type { Timeline } from '@/core/timeline/types';
 
-/** Why the device ended a take. */
-export type Interruption = 'interrupted' | 'routeChanged' | 'backgrounded' | 'microphoneLost';
+/** Why the device ended a take. `uncalibrated` comes at the count-in, and explains itself. */
+export type Interruption =
+  'interrupted' | 'routeChanged' | 'backgrounded' | 'microphoneLost' | 'uncalibrated';
 
 export interface TakeRequest {
   timeline: Timeline;
@@ -23,8 +25,14 @@ export interface Take {
   scored: boolean;
   /** The rep time that the player hears now, on the audio clock; negative just before the count-in. */
   playedSeconds: () => number;
-  /** Every stroke before this rep time has been reported. It stands still once stopped. */
+  /**
+   * Every stroke before this rep time has been reported. It stands still once stopped. When lost
+   * audio ends the take, it goes back to the last time that can be trusted.
+   */
   heardSeconds: () => number;
-  /** Silences the sound and reports the last strokes before it returns. */
-  stop: () => void;
+  /**
+   * Silences the sound, but for a set's closing downbeat, and reports the last strokes before it
+   * returns. Called again, or after an interruption, it gives the same verdict.
+   */
+  stop: () => TakeVerdict;
 }

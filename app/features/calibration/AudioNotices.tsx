@@ -1,0 +1,63 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { useStack } from '@/app/navigation/routes';
+import { Notice } from '@/components/ui/Notice';
+import { dismissAudioNeed, isOnSpeaker, useAudio, warmUpAudio } from '@/store/audio';
+import { HeadphonesSheet } from './components/HeadphonesSheet';
+import { MicrophoneNotice } from './components/MicrophoneNotice';
+
+function useMostImportantNotice(): ReactElement | null {
+  const stack = useStack();
+  const audio = useAudio();
+  if (audio.microphone === 'denied' || audio.microphone === 'unavailable') {
+    return <MicrophoneNotice microphone={audio.microphone} />;
+  }
+  if (audio.need === 'volume') {
+    return (
+      <Notice
+        kind="caution"
+        icon="volume-plus"
+        message="The microphone didn't hear the count-in. Turn the volume up and start again."
+      />
+    );
+  }
+  if (audio.need === 'recheck') {
+    return (
+      <Notice
+        kind="caution"
+        icon="bluetooth-audio"
+        message="Your Bluetooth delay may have shifted."
+        action={{ label: 'Recheck', onPress: () => stack.navigate('Calibration') }}
+      />
+    );
+  }
+  return isOnSpeaker(audio) ? (
+    <Notice icon="headphones-off" message="No headphones. They give the truest score." />
+  ) : null;
+}
+
+/**
+ * For any screen that starts takes. It loads the sounds ahead of Start, shows at most one notice,
+ * asks which headphones are on, and leads to Calibration. `style` applies only around a notice.
+ */
+export function AudioNotices({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
+  const stack = useStack();
+  const isFocused = useIsFocused();
+  const need = useAudio((audio) => (isFocused ? audio.need : null));
+  const notice = useMostImportantNotice();
+
+  useFocusEffect(warmUpAudio);
+  useEffect(() => {
+    if (need !== 'calibration') return;
+    dismissAudioNeed();
+    stack.navigate('Calibration');
+  }, [need, stack]);
+
+  return (
+    <>
+      {notice && <View style={style}>{notice}</View>}
+      {need === 'headphonesNamed' && <HeadphonesSheet />}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { Asset } from 'expo-asset';
+import { startBrowserMicrophone } from './browserMicrophone';
+import type { AudioDevice, AudioPlatform, DeviceEvents, Microphone } from './platformType';
+import { sampleLoader } from './sampleLoader';
+import { type Sampler, samplerOf } from './sampler';
+import { SOUND_FILES } from './soundFiles';
+
+/** Only Safari has an audio session, and only a secure page has media devices. */
+const { audioSession, mediaDevices }: Partial<Navigator> & { audioSession?: { type: string } } =
+  navigator;
+
+const loadSounds = sampleLoader(async (name) => {
+  const response = await fetch(Asset.fromModule(SOUND_FILES[name]).uri);
+  if (!response.ok) throw new Error(`The sound ${name} did not load.`);
+  return response.blob();
+});
+
+function openDevice(events: DeviceEvents): AudioDevice {
+  const context = new AudioContext();
+  const closing = new AbortController();
+  const decodeSounds = sampleLoader(async (name) =>
+    context.decodeAudioData(await (await loadSounds())[name].arrayBuffer()),
+  );
+  let sampler: Sampler | null = null;
+  let microphone: Microphone = 'off';
+
+  return {
+    async prepare(wantsMicrophone) {
+      context.onstatechange = null;
+      // Left alone, an iPhone's silent switch would mute the page.
+      if (audioSession && microphone !== 'on') {
+        audioSession.type = wantsMicrophone ? 'play-and-record' : 'playback';
+      }
+      // The context may start only while the tap on Start is fresh.
+      const [buffers] = await Promise.all([decodeSounds(), context.resume()]);
+      sampler ??= samplerOf(context, buffers);
+      if (wantsMicrophone && microphone !== 'on') {
+        microphone = await startBrowserMicrophone(context, events, closing.signal);
+      }
+      context.onstatechange = () => {
+        if (context.state !== 'running') events.onInterrupted('interrupted');
+      };
+      return { sampler, microphone };
+    },
+    close() {
+      closing.abort();
+      return context.close();
+    },
+  };
+}
+
+export const platform: AudioPlatform = {
+  loadSounds,
+  openDevice,
+  /** A browser does not say what is playing, but its list changes with what is connected. */
+  async currentOutput() {
+    const devices = (await mediaDevices?.enumerateDevices()) ?? [];
+    const labels = devices.filter(({ kind }) => kind !== 'videoinput').map(({ label }) => label);
+    return { id: labels.sort().join(), name: null, kind: null };
+  },
+  watchOutput(listener) {
+    mediaDevices?.addEventListener('devicechange', listener);
+    return () => mediaDevices?.removeEventListener('devicechange', listener);
+  },
+};

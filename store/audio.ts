@@ -1,0 +1,132 @@
+import { create } from 'zustand';
+import type { RepResult } from '@/core/scoring/types';
+import type { Headphones, Output, RouteKind } from '@/services/audio/outputs';
+import { platform } from '@/services/audio/platform';
+import type { Microphone } from '@/services/audio/platformType';
+import { runTake } from '@/services/audio/runTake';
+import { type AudioSession, closeAudioSession, openAudioSession } from '@/services/audio/session';
+import type { Take, TakeRequest } from '@/services/audio/take';
+import { audibleRouteOf, latencyOf, routeOf, saveHeadphones, saveLatency } from './latencies';
+import { showMessage } from './messages';
+
+/** What the player must see to before scores can be trusted. */
+export type AudioNeed = 'headphonesNamed' | 'calibration' | 'volume' | 'recheck';
+
+interface Audio {
+  /** As the last scored take found it. */
+  microphone: Microphone;
+  output: Output | null;
+  /** Whether the microphone heard the last count-in on this output. */
+  isAudible: boolean;
+  need: AudioNeed | null;
+}
+
+/** A lean this large, and this many times the spread, is more like a delay than like a drummer. */
+const SUSPECT_LEAN_MS = 20;
+const SUSPECT_SPREADS = 1.5;
+
+export const useAudio = create<Audio>(() => ({
+  microphone: 'off',
+  output: null,
+  isAudible: false,
+  need: null,
+}));
+
+export function isOnSpeaker({ output, isAudible }: Audio): boolean {
+  return output?.kind ? output.kind === 'speaker' : isAudible;
+}
+
+function noteOutput(output: Output): void {
+  if (output.id !== useAudio.getState().output?.id)
+    useAudio.setState({ output, isAudible: false, need: null });
+}
+
+/** Loads the sounds ahead of Start, and keeps `output` current. Returns the way to stop. */
+export function warmUpAudio(): () => void {
+  // Start loads them again if this fails, and says so.
+  platform.loadSounds().catch(() => undefined);
+  const readOutput = (): void => void platform.currentOutput().then(noteOutput);
+  readOutput();
+  return platform.watchOutput(readOutput);
+}
+
+/** Opens the device, or tells the player that it won't open. */
+export async function openAudio(wantsMicrophone: boolean): Promise<AudioSession | null> {
+  const session = await openAudioSession(wantsMicrophone).catch(() => {
+    showMessage("Couldn't start the sound. End any call, then try again.");
+    return null;
+  });
+  if (session) noteOutput(session.output);
+  if (session && wantsMicrophone) useAudio.setState({ microphone: session.microphone });
+  return session;
+}
+
+/** Stops any take, and gives back the microphone and the output. */
+export const releaseAudio = closeAudioSession;
+
+function needWithNoLatency(kind: RouteKind | undefined): AudioNeed {
+  if (!kind) return 'headphonesNamed';
+  return kind === 'speaker' ? 'volume' : 'calibration';
+}
+
+/**
+ * Starts a take in place of any other, and leaves the device open for the next.
+ * Null when none starts; `<AudioNotices/>` or a message then tells the player what to do.
+ */
+export async function startTake(request: TakeRequest): Promise<Take | null> {
+  const session = await openAudio(request.scored);
+  if (!session) return null;
+  const { output, microphone } = session;
+  const route = routeOf(output);
+  const storedMs = latencyOf(route);
+  const isOnHeadphones = output.kind !== null && output.kind !== 'speaker';
+  if (request.scored && microphone === 'on' && isOnHeadphones && storedMs === null) {
+    useAudio.setState({ need: 'calibration' });
+    return null;
+  }
+
+  const audibleMs = latencyOf(audibleRouteOf(output));
+  const take = runTake(session, request, {
+    storedMs,
+    expectedMs: (useAudio.getState().isAudible ? audibleMs : (storedMs ?? audibleMs)) ?? 0,
+    onCountIn(measuredMs) {
+      const isTimed = (measuredMs ?? storedMs) !== null;
+      useAudio.setState({
+        isAudible: measuredMs !== null,
+        need: isTimed ? null : needWithNoLatency(route?.kind),
+      });
+      if (measuredMs !== null) saveLatency(audibleRouteOf(output), measuredMs);
+      if (isTimed) return;
+      take.stop();
+      request.onInterrupted('uncalibrated');
+    },
+  });
+  return take;
+}
+
+/** The answer to "Which headphones are on?", or null for none. */
+export function nameHeadphones(kind: Headphones | null): void {
+  const { output } = useAudio.getState();
+  if (output && kind) saveHeadphones(output, kind);
+  useAudio.setState({ need: kind ? 'calibration' : 'volume' });
+}
+
+export function dismissAudioNeed(): void {
+  useAudio.setState({ need: null });
+}
+
+/**
+ * Whether a rep's lean may be Bluetooth's delay having wandered, and not the player's doing.
+ * If so, `<AudioNotices/>` offers a recheck.
+ */
+export function suspectLatency({
+  leanMs,
+  spreadMs,
+}: Pick<RepResult, 'leanMs' | 'spreadMs'>): boolean {
+  const { output, isAudible } = useAudio.getState();
+  if (!output || isAudible || routeOf(output)?.kind !== 'bluetooth') return false;
+  if (leanMs === null || spreadMs === null) return false;
+  const isSuspect = Math.abs(leanMs) >= Math.max(SUSPECT_LEAN_MS, SUSPECT_SPREADS * spreadMs);
+  if (isSuspect) useAudio.setState({ need: 'recheck' });
+  return isSuspect;
+}
