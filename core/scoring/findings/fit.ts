@@ -4,10 +4,10 @@ import type { Suspect } from './suspects';
 /** How well a suspect explains a rep's errors. */
 export interface Fit {
   suspect: Suspect;
-  /** How much later its strokes are than the others. */
-  gapMs: number;
-  /** The others' mean error. */
-  othersMs: number;
+  /** The others are further from the click than the strokes that the suspect means. */
+  blamesOthers: boolean;
+  /** How much later the blamed strokes are than the rest; negative is earlier. */
+  ms: number;
   /** Its evidence, less its bar. */
   margin: number;
 }
@@ -44,5 +44,11 @@ export function fitOf(suspect: Suspect, samples: Sample[], variance: number): Fi
   const explained = (gapMs * gapMs * shareScatter) / errorScatter;
   const evidence = -(samples.length - 2) * Math.log1p(-explained);
   const othersMs = (errors - gapMs * shares) / count;
-  return { suspect, gapMs, othersMs, margin: evidence - suspect.bar };
+  const blamesOthers = Math.abs(othersMs) > Math.abs(othersMs + gapMs);
+  return {
+    suspect,
+    blamesOthers,
+    ms: blamesOthers ? -gapMs : gapMs,
+    margin: evidence - suspect.bar,
+  };
 }

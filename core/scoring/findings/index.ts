@@ -1,6 +1,6 @@
 import { mean, standardDeviation } from '../../statistics';
 import type { Timeline } from '../../timeline/types';
-import type { Finding, RepResult } from '../types';
+import type { Finding, FindingKind, RepResult } from '../types';
 import { type Fit, fitOf, MIN_STROKES } from './fit';
 import { measureSuspects } from './measureRuns';
 import { type Sample, samplesOf } from './samples';
@@ -15,27 +15,40 @@ const MAX_FINDINGS = 2;
 const LEAST_FAULT_MS = 8;
 const LEAN_STANDARD_ERRORS = 3.5;
 
-function bestFit(timeline: Timeline, samples: Sample[]): Fit | undefined {
+/** Slowing down and dragging the last measures look alike. When the call is close, both are said. */
+const LOOKALIKES: Partial<Record<FindingKind, FindingKind>> = {
+  drift: 'measures',
+  measures: 'drift',
+};
+const CLOSE_CALL = 5;
+
+/** The suspects that the strokes support, the best first. */
+function supportedFits(timeline: Timeline, samples: Sample[]): Fit[] {
   const variance = standardDeviation(samples.map(({ errorMs }) => errorMs)) ** 2;
   return [...SUSPECTS, ...measureSuspects(timeline, samples)]
     .flatMap((suspect) => fitOf(suspect, samples, variance) ?? [])
-    .filter(({ gapMs, margin }) => margin > 0 && Math.abs(gapMs) >= LEAST_FAULT_MS)
-    .sort((a, b) => b.margin - a.margin)[0];
+    .filter(({ ms, margin }) => margin > 0 && Math.abs(ms) >= LEAST_FAULT_MS)
+    .sort((a, b) => b.margin - a.margin);
 }
 
-/**
- * Blames the side that is further from the click, and takes its error out of the samples, so that
- * a suspect which only shares strokes with this one is not named as well.
- */
-function takeOut({ suspect, gapMs, othersMs }: Fit, samples: Sample[]): Fault[] {
-  const blamesOthers = Math.abs(othersMs) > Math.abs(othersMs + gapMs);
+function closeCalls([best, ...others]: Fit[]): Fit[] {
+  return others.filter(
+    ({ suspect, margin }) =>
+      suspect.kind === LOOKALIKES[best.suspect.kind] && best.margin - margin < CLOSE_CALL,
+  );
+}
+
+/** With a fault taken out, a suspect that only shares strokes with it is no longer supported. */
+function takeOut({ suspect, blamesOthers, ms }: Fit, samples: Sample[]): void {
   for (const sample of samples) {
     const share = suspect.share(sample);
-    if (share !== null) sample.errorMs -= gapMs * (blamesOthers ? share - 1 : share);
+    if (share !== null) sample.errorMs -= ms * (blamesOthers ? 1 - share : share);
   }
-  const ms = blamesOthers ? -gapMs : gapMs;
-  const text = blamesOthers ? suspect.othersText?.(ms) : suspect.text(ms);
-  return text ? [{ kind: suspect.kind, text, ms }] : [];
+}
+
+function faultsOf({ suspect, blamesOthers, ms }: Fit): Fault[] {
+  const wording = blamesOthers ? suspect.othersText : suspect.text;
+  return wording ? [{ kind: suspect.kind, text: wording(ms), ms }] : [];
 }
 
 /** The rep's lean is a fault of its own only if it is still there without the other faults. */
@@ -55,13 +68,17 @@ export function findings(timeline: Timeline, result: RepResult): Finding[] {
   if (result.leanMs === null || isLost || samples.length < MIN_STROKES) return [];
 
   const faults: Fault[] = [];
+  const runnersUp: Fault[] = [];
   for (let round = 0; round < MAX_FINDINGS; round++) {
-    const fit = bestFit(timeline, samples);
-    if (!fit) break;
-    faults.push(...takeOut(fit, samples));
+    const fits = supportedFits(timeline, samples);
+    if (fits.length === 0) break;
+    faults.push(...faultsOf(fits[0]));
+    runnersUp.push(...closeCalls(fits).flatMap(faultsOf));
+    takeOut(fits[0], samples);
   }
   return [...faults, ...leanFaults(result.leanMs, samples)]
     .sort((a, b) => Math.abs(b.ms) - Math.abs(a.ms))
+    .concat(runnersUp)
     .slice(0, MAX_FINDINGS)
     .map(({ kind, text }) => ({ kind, text }));
 }

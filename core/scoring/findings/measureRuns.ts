@@ -3,7 +3,7 @@ import { sum } from '../../statistics';
 import type { Timeline } from '../../timeline/types';
 import { MIN_STROKES } from './fit';
 import type { Sample } from './samples';
-import { rushOrDrag, type Suspect } from './suspects';
+import { measuresBar, rushOrDrag, type Suspect } from './suspects';
 
 /** One measure's samples, over all passes. */
 interface Tally {
@@ -64,8 +64,7 @@ export function measureSuspects(timeline: Timeline, samples: Sample[]): Suspect[
     {
       kind: 'measures',
       share: ({ measureIndex }) => Number(measureIndex >= first && measureIndex <= last),
-      // The more measures there are, the more often some run of them looks odd by chance.
-      bar: 4 + 3 * Math.log(tallies.length + 1),
+      bar: measuresBar(tallies.length),
       text: (ms) => `You ${rushOrDrag(ms)} ${noun} ${rangeText(labels[first], labels[last])}.`,
     },
   ];

@@ -12,6 +12,7 @@ export interface Sample {
   diddle: 'first' | 'second' | null;
   afterRest: boolean;
   measureIndex: number;
+  inLastPass: boolean;
   /** From 0 at the rep's first stroke to 1 at its last. */
   progress: number;
 }
@@ -60,7 +61,7 @@ export function samplesOf(timeline: Timeline, result: RepResult): Sample[] {
   const firstSeconds = written.secondsAt(0);
   const spanSeconds = written.secondsAt(written.count - 1) - firstSeconds;
   const samples: Sample[] = [];
-  result.strokes.forEach(({ errorMs }, place) => {
+  result.strokes.forEach(({ errorMs, pass }, place) => {
     // Beside a free stroke, nobody can say which of the two the microphone heard.
     if (errorMs === null || written.isFree(place - 1) || written.isFree(place + 1)) return;
     const { hand, event, strokeIndex, measureIndex } = written.strokeAt(place);
@@ -71,6 +72,7 @@ export function samplesOf(timeline: Timeline, result: RepResult): Sample[] {
       diddle: diddleRole(written, place),
       afterRest: isAfterRest(written, place),
       measureIndex,
+      inLastPass: pass === result.passes - 1,
       progress: (written.secondsAt(place) - firstSeconds) / spanSeconds,
     });
   });

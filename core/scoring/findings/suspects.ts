@@ -17,12 +17,21 @@ export interface Suspect {
 }
 
 /** Chance alone gives this much evidence about once in 200 reps. */
-export const USUAL_BAR = 8;
+const USUAL_BAR = 8;
 /** Loses to any other suspect that fits the same strokes as well. */
-const CAUTIOUS_BAR = 9;
+const CAUTIOUS_BAR = 8.5;
+
+/**
+ * The more measures there are, the more often some run of them looks odd by chance.
+ * Where a measure is all one hand's, as in eight on a hand, the hand is named.
+ */
+export function measuresBar(measureCount: number): number {
+  return Math.max(CAUTIOUS_BAR + 0.5, 3.5 + 3 * Math.log(measureCount));
+}
 
 export const offBy: Wording = (ms) => `${Math.round(Math.abs(ms))} ms ${ms < 0 ? 'early' : 'late'}`;
 export const rushOrDrag: Wording = (ms) => (ms < 0 ? 'rush' : 'drag');
+const changePace: Wording = (ms) => (ms < 0 ? 'speed up' : 'slow down');
 
 const diddleSpacing: Wording = (ms) =>
   ms < 0
@@ -69,7 +78,14 @@ export const SUSPECTS: Suspect[] = [
     kind: 'drift',
     share: ({ progress }) => progress,
     bar: USUAL_BAR,
-    text: (ms) => `You ${ms < 0 ? 'speed up' : 'slow down'} as the rep goes on.`,
+    text: (ms) => `You ${changePace(ms)} as the rep goes on.`,
     othersText: (ms) => `You start ${offBy(ms)}, then settle in.`,
+  },
+  {
+    kind: 'drift',
+    share: ({ inLastPass }) => Number(inLastPass),
+    bar: CAUTIOUS_BAR,
+    text: (ms) => `You ${changePace(ms)} in the last pass.`,
+    othersText: (ms) => `You ${rushOrDrag(ms)} until the last pass.`,
   },
 ];
