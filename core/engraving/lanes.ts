@@ -6,7 +6,7 @@ import { lowestTip } from './marks/stems';
 import { STICKING_SIZE, stickingLeft } from './marks/sticking';
 import { TIE_DEPTH } from './marks/ties';
 import { type Bracket, TUPLET_ROW_HEIGHT } from './marks/tuplets';
-import { LOWEST_BEAM, MARK_LANE_HEIGHT, STAFF_HEIGHT } from './metrics';
+import { BEAM_PITCH, LOWEST_BEAM, MARK_LANE_HEIGHT, STAFF_HEIGHT } from './metrics';
 import type { Note } from './notes';
 import { ASCENT, DESCENT } from './text';
 
@@ -38,12 +38,8 @@ const BELOW_NOTES = 0.15;
 /** Enough that the sticking reads with its own staff, and not with the next line's accents. */
 const LINE_MARGIN = 0.7;
 
-export function reachOf(
-  notes: Note[],
-  isBeamed: boolean[],
-  brackets: Bracket[],
-  hasTies: boolean,
-): Reach {
+export function reachOf(notes: Note[], brackets: Bracket[], hasTies: boolean): Reach {
+  const beamsRoom = BEAM_PITCH * notes.reduce((most, { beams }) => Math.max(most, beams), 0);
   const reach: Reach = {
     notesTop: LOWEST_BEAM,
     notesBottom: STAFF_HEIGHT,
@@ -52,21 +48,21 @@ export function reachOf(
     hasSticking: false,
     hasDynamics: false,
   };
-  notes.forEach((note, i) => {
+  for (const note of notes) {
     const { event } = note;
-    reach.notesTop = Math.min(reach.notesTop, lowestTip(note, isBeamed[i]));
+    reach.notesTop = Math.min(reach.notesTop, lowestTip(note));
     reach.notesBottom = Math.max(
       reach.notesBottom,
       note.bottom + (hasTies && !event.rest ? TIE_DEPTH : 0),
     );
     if (note.graceYs.length > 0) {
-      reach.notesTop = Math.min(reach.notesTop, gracesTop(note));
+      reach.notesTop = Math.min(reach.notesTop, gracesTop(note) - beamsRoom);
       reach.notesBottom = Math.max(reach.notesBottom, gracesBottom(note));
     }
     reach.articulationsHeight = Math.max(reach.articulationsHeight, articulationsHeight(event));
     reach.hasSticking ||= stickingLeft(note) > 0;
     reach.hasDynamics ||= !!(event.dynamic || event.hairpin);
-  });
+  }
   return reach;
 }
 

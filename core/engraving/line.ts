@@ -20,12 +20,14 @@ import type { PlacedNote } from './notes';
 import { Pen } from './pen';
 import type { EngravedLine, Page } from './types';
 
-function placeNotes({ notes, eventXs, right, index }: PlacedMeasure, page: Page): PlacedNote[] {
+function placeNotes(page: Page, placed: PlacedMeasure, startsLine: boolean): PlacedNote[] {
+  const { notes, eventXs, right, index, showsMeter } = placed;
   const barlineX = right - barlineWidth(page.part.measures[index + 1]);
   return notes.map((note, i) => ({
     ...note,
     x: eventXs[i],
     endX: eventXs[i + 1] ?? barlineX,
+    followsSign: i === 0 && (startsLine || showsMeter),
     faint: !isPlayedOn(note.event, page.bassDrum),
   }));
 }
@@ -37,7 +39,7 @@ function drawMeasure(
   notes: PlacedNote[],
   lanes: Lanes,
 ): void {
-  const { index, measure, spacing, isBeamed } = placed;
+  const { index, measure, spacing } = placed;
   if (placed.showsMeter) drawMeter(pen, measure.timeSig, placed.left);
   notes.forEach((note, i) => {
     const ink = pen.faintIf(note.faint);
@@ -45,7 +47,7 @@ function drawMeasure(
     const centred = note.fillsMeasure && { ...note, x: (note.x - spacing.indent + note.endX) / 2 };
     drawGraces(ink, note, isTie(before, note.event));
     drawHeads(ink, centred || note, page.bassDrum);
-    drawStem(ink, note, isBeamed[i] ? lanes.beams : null);
+    drawStem(ink, note, lanes.beams);
     drawArticulations(ink, note, lanes.articulations);
     drawSticking(ink, note, lanes.sticking);
     drawDynamic(pen, note, lanes.dynamics);
@@ -62,7 +64,7 @@ export function engraveLine(page: Page, lineIndex: number): EngravedLine {
   const { scale, width, lanes } = plan;
   const pen = new Pen(scale, lanes.top);
   const measures = justify(plan.measures, width);
-  const notesByMeasure = measures.map((measure) => placeNotes(measure, page));
+  const notesByMeasure = measures.map((measure, i) => placeNotes(page, measure, i === 0));
 
   drawStaff(pen, width);
   measures.forEach((measure, i) => {

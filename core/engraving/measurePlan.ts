@@ -21,7 +21,6 @@ export interface MeasurePlan extends Grouping {
   showsMeter: boolean;
   hasCaptions: boolean;
   notes: Note[];
-  isBeamed: boolean[];
   spacing: Spacing;
   reach: Reach;
   /** From its left edge to the first head's centre. */
@@ -51,12 +50,13 @@ function planMeasure(part: Part, index: number, label: string, showsMeter: boole
   const beats = beatsOfMeasure(part.measures, index);
   const brackets = bracketsOf(measure.events, beats);
   const beamGroups = beamGroupsOf(notes, beats, brackets);
-  const isBeamed = notes.map(() => false);
-  for (const { first, last } of beamGroups) isBeamed.fill(true, first, last + 1);
+  for (const { first, last } of beamGroups) {
+    for (let i = first; i <= last; i++) notes[i].isBeamed = true;
+  }
   const hasTies = [eventBefore(part, index), ...measure.events, eventAfter(part, index)].some(
     (event, i, events) => isTie(event, events[i + 1]),
   );
-  const spacing = spacingOf(notes, isBeamed, brackets);
+  const spacing = spacingOf(notes, brackets);
   const { minGaps, timeGaps } = spacing;
   const indent = (showsMeter ? meterWidth(measure.timeSig) : numberIndent(label)) + spacing.indent;
   const fixedWidth = indent + barlineWidth(part.measures[index + 1]);
@@ -70,9 +70,8 @@ function planMeasure(part: Part, index: number, label: string, showsMeter: boole
     beats,
     brackets,
     beamGroups,
-    isBeamed,
     spacing,
-    reach: reachOf(notes, isBeamed, brackets, hasTies),
+    reach: reachOf(notes, brackets, hasTies),
     indent,
     fixedWidth,
     minWidth: fixedWidth + sum(minGaps),

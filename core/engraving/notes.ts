@@ -23,13 +23,14 @@ export interface Note {
   /** From the lowest up. */
   heads: Head[];
   graceYs: number[];
-  /** The top of the highest head and the bottom of the lowest. */
+  /** The top of the highest head and the bottom of the lowest. A cue counts as full size. */
   top: number;
   bottom: number;
   /** Where the stem leaves the lowest head; null with no stem. */
   stemFoot: number | null;
   /** Beams or flags. */
   beams: number;
+  isBeamed: boolean;
   dots: number;
   /** A rest for the whole measure. */
   fillsMeasure: boolean;
@@ -39,6 +40,8 @@ export interface PlacedNote extends Note {
   x: number;
   /** Where its time ends: at the next head, or at the barline. */
   endX: number;
+  /** First on its line, or first after a time signature. */
+  followsSign: boolean;
   faint: boolean;
 }
 
@@ -162,10 +165,11 @@ function noteOf(event: MusicEvent, part: Part, fillsMeasure: boolean): Note {
     halfWidth: right / 2,
     heads,
     graceYs: graces.map(({ drum }) => (drum ? drumY(drum, part) : highestY)),
-    top: highestY + top,
-    bottom: heads[0].y + bottom,
+    top: highestY + Math.min(top, -0.5),
+    bottom: heads[0].y + Math.max(bottom, 0.5),
     stemFoot: event.rest || value.base >= WHOLE.base ? null : heads[0].y + style.stemY * size,
     beams: Math.min(beamCount(value), MAX_BEAMS),
+    isBeamed: false,
     dots: value.dots,
     fillsMeasure,
   };

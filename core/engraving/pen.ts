@@ -1,9 +1,18 @@
 import { type GlyphName, glyphOf, rounded } from './glyphs';
 import { THICKNESS } from './metrics';
 import { ASCENT, DESCENT, textWidth } from './text';
-import type { Box, Role, Shape } from './types';
+import type { Box, PathShape, Role, Shape } from './types';
 
 type Point = readonly [x: number, y: number];
+
+function union(a: Box, b: Box): Box {
+  return {
+    left: Math.min(a.left, b.left),
+    top: Math.min(a.top, b.top),
+    right: Math.max(a.right, b.right),
+    bottom: Math.max(a.bottom, b.bottom),
+  };
+}
 
 /**
  * Takes positions on a full-size staff whose top line is y = 0, and adds shapes in the line's own.
@@ -37,6 +46,14 @@ export class Pen {
       this.glyph(role, name, x, y, size);
       x += glyphOf(name, size).advance;
     }
+    this.joinLast(names.length);
+  }
+
+  /** Makes one shape of the last few outlines, which are parts of one mark. */
+  joinLast(count: number): void {
+    if (count < 2) return;
+    const parts = this.shapes.splice(-count) as PathShape[];
+    this.shapes.push(parts.reduce((a, b) => ({ ...a, box: union(a.box, b.box), d: a.d + b.d })));
   }
 
   rectangle(role: Role, left: number, top: number, width: number, height: number): void {

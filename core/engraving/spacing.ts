@@ -1,5 +1,5 @@
 import { sum } from '../statistics';
-import { ARTICULATION_HALF_WIDTH } from './marks/articulations';
+import { ARTICULATION_WIDTH } from './marks/articulations';
 import { dynamicHalfWidth } from './marks/dynamics';
 import { gracesLeft } from './marks/graces';
 import { hairpinRight } from './marks/hairpins';
@@ -36,7 +36,7 @@ function widenForLabel(minGaps: number[], bracket: Bracket, notes: Note[]): void
 }
 
 /** Packs the notes to the left, keeping the edge of the notes, the sticking and the dynamics. */
-export function spacingOf(notes: Note[], isBeamed: boolean[], brackets: Bracket[]): Spacing {
+export function spacingOf(notes: Note[], brackets: Bracket[]): Spacing {
   let notesEdge = AFTER_BARLINE;
   let stickingEdge = 0;
   let dynamicsEdge = 0;
@@ -46,13 +46,12 @@ export function spacingOf(notes: Note[], isBeamed: boolean[], brackets: Bracket[
     const letters = stickingLeft(note);
     const dynamic = dynamicHalfWidth(event);
     const dynamicsRight = Math.max(dynamic, hairpinRight(notes[i - 1]?.event, event));
-    x = Math.max(notesEdge + gracesLeft(note), x + 2 * ARTICULATION_HALF_WIDTH);
+    x = Math.max(notesEdge + gracesLeft(note), x + ARTICULATION_WIDTH);
     if (letters > 0) x = Math.max(x, stickingEdge + letters);
     if (dynamicsRight > 0) x = Math.max(x, dynamicsEdge + dynamic);
 
     const tieRoom = event.tieToNext || notes[i + 1]?.event.tied ? TIE_ROOM - CLEARANCE : 0;
-    notesEdge =
-      x + Math.max(dotsRight(note) + tieRoom, stemMarksRight(note, isBeamed[i])) + CLEARANCE;
+    notesEdge = x + Math.max(dotsRight(note), stemMarksRight(note)) + tieRoom + CLEARANCE;
     if (letters > 0) stickingEdge = x + stickingRight(note) + LETTER_CLEARANCE;
     if (dynamicsRight > 0) dynamicsEdge = x + dynamicsRight + CLEARANCE;
     return x;

@@ -36,6 +36,7 @@ export type Role =
   | 'hairpin'
   | 'staffText'
   | 'rehearsal'
+  | 'frame'
   | 'tempo';
 
 interface Inked {

@@ -9,7 +9,8 @@ const TENUTO_HEIGHT = 0.5;
 /** Lifts a lone tenuto to the level of the accents' points. */
 const TENUTO_LIFT = 0.4;
 
-export const ARTICULATION_HALF_WIDTH = glyphOf('articAccentAbove').right / 2;
+/** With the gap to the next one. */
+export const ARTICULATION_WIDTH = 1.45;
 
 export function articulationsHeight({ rest, accent, marcato, tenuto }: MusicEvent): number {
   if (rest || !(accent || marcato || tenuto)) return 0;

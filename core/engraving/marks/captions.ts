@@ -55,10 +55,10 @@ function framed(inner: Caption): Caption {
   const draw: Caption['draw'] = (pen, left, baseline) => {
     const top = baseline + FRAME_PADDING - height;
     inner.draw(pen, left + FRAME_PADDING, baseline);
-    pen.rectangle('rehearsal', left, top, width, thinLine);
-    pen.rectangle('rehearsal', left, top + height - thinLine, width, thinLine);
-    pen.rectangle('rehearsal', left, top, thinLine, height);
-    pen.rectangle('rehearsal', left + width - thinLine, top, thinLine, height);
+    pen.rectangle('frame', left, top, width, thinLine);
+    pen.rectangle('frame', left, top + height - thinLine, width, thinLine);
+    pen.rectangle('frame', left, top, thinLine, height);
+    pen.rectangle('frame', left + width - thinLine, top, thinLine, height);
   };
   return { width, draw };
 }

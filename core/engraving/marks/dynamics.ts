@@ -51,4 +51,5 @@ export function drawDynamic(pen: Pen, { event, x }: PlacedNote, baseline: number
   [...dynamic].forEach((letter, i) =>
     pen.glyph('dynamic', LETTERS[letter], left + stops[i], baseline),
   );
+  pen.joinLast(dynamic.length);
 }

@@ -44,7 +44,7 @@ export function drawHairpins(pen: Pen, { notes, before, after }: NoteLine, basel
     const next = notes[last + 1];
     const nextLeft = next ? next.x - Math.max(dynamicHalfWidth(next.event), MARGIN) : Infinity;
     const left = x + startOffset(event);
-    const right = Math.min(notes[last].endX, nextLeft) - MARGIN;
+    const right = Math.max(left + MIN_LENGTH, Math.min(notes[last].endX, nextLeft) - MARGIN);
     const [from, to] = [
       continuesAt(first) ? BROKEN_SHARE : 0,
       continuesAt(last + 1) ? 1 - BROKEN_SHARE : 1,
@@ -52,5 +52,6 @@ export function drawHairpins(pen: Pen, { notes, before, after }: NoteLine, basel
     const y = baseline - LIFT;
     pen.band('hairpin', [left, y - from], [right, y - to], THICKNESS.thinLine);
     pen.band('hairpin', [left, y + from], [right, y + to], THICKNESS.thinLine);
+    pen.joinLast(2);
   }
 }

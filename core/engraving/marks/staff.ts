@@ -27,6 +27,7 @@ export function drawMeter(pen: Pen, timeSig: TimeSig, left: number): void {
     const digits = digitGlyphs('timeSig', count);
     pen.glyphRow('meter', digits, centre - rowWidth(digits) / 2, 1 + 2 * row);
   });
+  pen.joinLast(2);
 }
 
 /** The piece ends on a final barline, and a section on a double one. */

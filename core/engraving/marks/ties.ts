@@ -2,7 +2,9 @@ import type { MusicEvent } from '../../music/types';
 import { clamp } from '../../statistics';
 import type { NoteLine, PlacedNote } from '../notes';
 import type { Pen } from '../pen';
+import { gracesLeft } from './graces';
 import { dotsRight, headsLeft } from './heads';
+import { stemMarksRight } from './stems';
 
 /** The least gap between two tied notes. */
 export const TIE_ROOM = 1;
@@ -10,8 +12,9 @@ export const TIE_ROOM = 1;
 export const TIE_DEPTH = 0.75;
 const MIN_SAG = 0.42;
 
+/** The last note of a piece may be tied too: a roll that releases at the top of the exercise. */
 export function isTie(from: MusicEvent | undefined, to: MusicEvent | undefined): boolean {
-  return !!from && !!to && !from.rest && !to.rest && !!(from.tieToNext || to.tied);
+  return !!from && !from.rest && !to?.rest && !!(from.tieToNext || to?.tied);
 }
 
 /** The underside of a head, counted from the lowest. */
@@ -19,9 +22,14 @@ function tieY({ heads, bottom }: PlacedNote, index: number): number {
   return bottom + heads[index].y - heads[0].y;
 }
 
-/** One tie passes under its head's dots. Those of a double stop would cross them. */
-function startX(note: PlacedNote): number {
-  return note.x + (note.heads.length > 1 ? dotsRight(note) : note.halfWidth);
+/** A level tie passes under dots, flags and grace notes. Any other keeps clear of them. */
+function span(from: PlacedNote, to: PlacedNote): [left: number, right: number] {
+  const isLevel = from.heads.length === 1 && to.heads.length === 1 && from.bottom === to.bottom;
+  const isUnderGraces = isLevel && to.graceYs.every((y) => y <= to.heads[0].y);
+  return [
+    from.x + (isLevel ? from.halfWidth : Math.max(dotsRight(from), stemMarksRight(from))),
+    to.x - (isUnderGraces ? headsLeft(to) : gracesLeft(to)),
+  ];
 }
 
 function drawTie(pen: Pen, from: PlacedNote, to: PlacedNote, left: number, right: number): void {
@@ -31,17 +39,16 @@ function drawTie(pen: Pen, from: PlacedNote, to: PlacedNote, left: number, right
   }
 }
 
-/** A tie across a line break is drawn as two halves. */
+/** Across a line break or a time signature, a tie is drawn as two halves. */
 export function drawTies(pen: Pen, { notes, before, after }: NoteLine): void {
   notes.forEach((note, i) => {
-    const right = note.x - headsLeft(note);
-    if (i === 0 && isTie(before, note.event)) drawTie(pen, note, note, right - TIE_ROOM, right);
-    if (i > 0 && isTie(notes[i - 1].event, note.event)) {
-      drawTie(pen, notes[i - 1], note, startX(notes[i - 1]), right);
+    const next = notes[i + 1];
+    if (note.followsSign && isTie(notes[i - 1]?.event ?? before, note.event)) {
+      const [, right] = span(note, note);
+      drawTie(pen, note, note, note.x - gracesLeft(note) - TIE_ROOM, right);
     }
+    if (!isTie(note.event, next?.event ?? after)) return;
+    if (next && !next.followsSign) drawTie(pen, note, next, ...span(note, next));
+    else drawTie(pen, note, note, span(note, note)[0], note.endX);
   });
-  const last = notes[notes.length - 1];
-  // At the very end, a roll may be tied to the top of the exercise.
-  const leavesLine = after ? isTie(last.event, after) : last.event.tieToNext;
-  if (leavesLine) drawTie(pen, last, last, startX(last), last.endX);
 }
