@@ -7,8 +7,17 @@ import {
   GoogleAuthProvider,
   signInWithCredential,
 } from 'firebase/auth';
-import { connectFirestoreEmulator, doc, getFirestore, setDoc } from 'firebase/firestore';
+import {
+  Bytes,
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  serverTimestamp,
+  setDoc,
+} from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
+import { pieceDoc } from '@/core/cloud/testing/documents';
+import { db } from '@/functions/src/database';
 import { address, EMULATOR_HOST, TEST_SUITE } from '../emulators/settings';
 
 afterAll(() => Promise.all(getApps().map(deleteApp)));
@@ -28,6 +37,31 @@ export async function newPlayer(profile = {}) {
   const call = async (name, input) => (await httpsCallable(functions, name)(input)).data;
   await write(`users/${user.uid}`, { displayName: 'Snare Test', primaryDrum: 'snare', ...profile });
   return { id: user.uid, auth, write, call };
+}
+
+export const read = async (path) => (await db.doc(path).get()).data();
+
+export const idsIn = async (path) => (await db.collection(path).get()).docs.map(({ id }) => id);
+
+/** Makes a line, and has the others join it in turn. */
+export async function newLine(owner, ...members) {
+  const { lineId } = await owner.call('createLine', { name: 'Varsity' });
+  const { joinCode } = await read(`lines/${lineId}`);
+  for (const member of members) await member.call('joinLine', { joinCode });
+  return { lineId, joinCode, path: `lines/${lineId}` };
+}
+
+/** Saves a piece as a device does, then shares it. */
+export async function newPiece(owner, sharing = {}) {
+  const id = randomUUID();
+  const [path, chunksPath] = [`pieces/${id}`, `users/${owner.id}/music/${id}/chunks`];
+  const change = (fields) => owner.write(path, { ...fields, changedAt: serverTimestamp() });
+  const upload = (revision) =>
+    owner.write(`${chunksPath}/${revision}_0`, { bytes: Bytes.fromBase64String('') });
+  await upload('first');
+  await change(pieceDoc(owner.id));
+  await change(sharing);
+  return { id, path, chunksPath, change, upload };
 }
 
 /** Runs `check` until it passes, while the triggers do their work. */
