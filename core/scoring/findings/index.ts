@@ -58,7 +58,7 @@ function leanFaults(leanMs: number, samples: Sample[]): Fault[] {
   const chanceMs = (LEAN_STANDARD_ERRORS * standardDeviation(errors)) / Math.sqrt(errors.length);
   if (remainingMs < Math.max(LEAST_FAULT_MS, chanceMs)) return [];
   const text = `You ${rushOrDrag(leanMs)} the whole rep: ${offBy(leanMs)} on average.`;
-  return [{ kind: 'lean', text, ms: leanMs }];
+  return [{ kind: 'lean', text, ms: remainingMs }];
 }
 
 /** At most two things to fix, the larger first. */
