@@ -53,7 +53,7 @@ export function spacingOf(notes: Note[], brackets: Bracket[]): Spacing {
     const tieRoom = event.tieToNext || notes[i + 1]?.event.tied ? TIE_ROOM - CLEARANCE : 0;
     notesEdge = x + Math.max(dotsRight(note), stemMarksRight(note)) + tieRoom + CLEARANCE;
     if (letters > 0) stickingEdge = x + stickingRight(note) + LETTER_CLEARANCE;
-    if (dynamicsRight > 0) dynamicsEdge = x + dynamicsRight + CLEARANCE;
+    if (dynamicsRight > 0) dynamicsEdge = Math.max(dynamicsEdge, x + dynamicsRight + CLEARANCE);
     return x;
   });
   xs.push(Math.max(notesEdge - CLEARANCE + BEFORE_BARLINE, stickingEdge, dynamicsEdge));

@@ -9,7 +9,7 @@ const HALF_HEAD = glyphOf('noteheadBlack', SIZE).right / 2;
 const STEM = { length: 2.3, thickness: 0.1 };
 const PITCH = 1.05;
 /** From the last grace note's centre to the main head. A flam needs room for its flag. */
-const FLAM_GAP = 1.15;
+const FLAM_GAP = 1.2;
 const DRAG_GAP = 0.85;
 const SLUR = { drop: 0.5, sag: 0.42 };
 

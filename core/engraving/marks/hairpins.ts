@@ -41,10 +41,10 @@ export function drawHairpins(pen: Pen, { notes, before, after }: NoteLine, basel
   );
   for (const { first, last } of runs) {
     const { event, x } = notes[first];
-    const next = notes[last + 1];
-    const nextLeft = next ? next.x - Math.max(dynamicHalfWidth(next.event), MARGIN) : Infinity;
+    const next = notes.find((note, i) => i > last && note.event.dynamic);
+    const dynamicLeft = next ? next.x - dynamicHalfWidth(next.event) : Infinity;
     const left = x + startOffset(event);
-    const right = Math.max(left + MIN_LENGTH, Math.min(notes[last].endX, nextLeft) - MARGIN);
+    const right = Math.max(left + MIN_LENGTH, Math.min(notes[last].endX, dynamicLeft) - MARGIN);
     const [from, to] = [
       continuesAt(first) ? BROKEN_SHARE : 0,
       continuesAt(last + 1) ? 1 - BROKEN_SHARE : 1,

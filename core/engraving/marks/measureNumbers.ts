@@ -2,7 +2,7 @@ import type { Pen } from '../pen';
 import { textWidth } from '../text';
 
 export const NUMBER_SIZE = 1.45;
-const BASELINE = -0.65;
+const BASELINE = -0.85;
 /** Three digits. */
 const MAX_WIDTH = 2.7;
 /** The notes always leave this much clear on each side of a barline. */
