@@ -3,7 +3,8 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/.build', '<rootDir>/dist', '<rootDir>/functions/lib'],
 };
 
-const UNCOMPILED = '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@?firebase';
+const ES_MODULES = '@exodus/bytes|encoding-sniffer';
+const UNCOMPILED = `(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@?firebase|${ES_MODULES}`;
 
 const phone = (platform, testMatch) => ({
   ...shared,
@@ -22,6 +23,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'core',
+      transformIgnorePatterns: [`node_modules/(?!${ES_MODULES})`],
       testMatch: ['<rootDir>/{core,dev,functions,theme}/**/*.test.ts'],
     },
     phone('ios', ['<rootDir>/{app,components,store,services}/**/*.test.{ts,tsx}']),

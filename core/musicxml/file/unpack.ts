@@ -1,4 +1,5 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { getEncoding } from 'encoding-sniffer/sniffer';
 import JSZip from 'jszip';
 import {
   checkFileSize,
@@ -30,6 +31,10 @@ const OTHER_FORMATS: { label: string; name: RegExp; opening?: RegExp }[] = [
 const SCORE_TAG = /<score-(part|time)wise[\s>]/;
 const SCORE_ENTRY = /^(?!META-INF\/|__MACOSX\/).*\.(music)?xml$/i;
 const OPENING_LENGTH = 200;
+
+function decode(bytes: Uint8Array): string {
+  return legacyHookDecode(bytes, getEncoding(bytes, { defaultEncoding: 'utf-8' }));
+}
 
 function notMusicXml(fileNames: string[], text = ''): ImportError {
   const format = OTHER_FORMATS.find(
@@ -66,7 +71,7 @@ function inflate(entry: JSZip.JSZipObject, pace: Pace): Promise<Uint8Array> {
 async function unzipScore(bytes: Uint8Array, fileName: string, pace: Pace): Promise<Uint8Array> {
   const archive = await JSZip.loadAsync(bytes).catch(() => Promise.reject(brokenArchive()));
   const container = archive.file('META-INF/container.xml');
-  const listing = container ? legacyHookDecode(await inflate(container, () => pace(0))) : '';
+  const listing = container ? decode(await inflate(container, () => pace(0))) : '';
   const scores = archive.file(SCORE_ENTRY);
   const listed = archive.file(/full-path\s*=\s*(["'])(.*?)\1/.exec(listing)?.[2] ?? '');
   if (listed || scores.length === 1) return inflate(listed ?? scores[0], pace);
@@ -79,7 +84,7 @@ async function unzipScore(bytes: Uint8Array, fileName: string, pace: Pace): Prom
 export async function unpack(bytes: Uint8Array, fileName: string, pace: Pace): Promise<string> {
   checkFileSize(bytes.length);
   const isZip = String.fromCharCode(bytes[0], bytes[1]) === 'PK';
-  const text = legacyHookDecode(isZip ? await unzipScore(bytes, fileName, pace) : bytes);
+  const text = decode(isZip ? await unzipScore(bytes, fileName, pace) : bytes);
   if (!/\S/.test(text)) throw new ImportError('The file is empty.', EXPORT_AGAIN_ADVICE);
   if (!SCORE_TAG.test(text)) throw notMusicXml([fileName], text);
   return text;
