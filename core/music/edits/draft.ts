@@ -35,8 +35,6 @@ export interface Change extends Partial<Omit<Draft, 'before'>> {
   droppedNotes?: number;
 }
 
-export type Edit = (draft: Draft) => Change;
-
 export function openDraft(music: Music): Draft {
   return {
     music,

@@ -13,6 +13,11 @@ export function fieldErrors({ title, tempo }: Draft): { title?: string; tempo?: 
   };
 }
 
+/** Puts in the field the tempo that its text stands for: "999" becomes "240". */
+export function capTempo(draft: Draft): Draft {
+  return { ...draft, tempo: String(parseTempo(draft.tempo) ?? draft.tempo) };
+}
+
 /** The music to save. It throws when a field is not valid. */
 export function finish(draft: Draft): Music {
   const errors = fieldErrors(draft);

@@ -10,6 +10,17 @@ import { without } from './without';
 type Target = (item: Item, chosen: MusicEvent) => boolean;
 type RowChange = (row: Row, index: number) => Item[];
 
+export const TUPLETS = {
+  'Quarter triplet': { base: 1, dots: 0, tuplet: { actual: 3, normal: 2 } },
+  'Eighth triplet': { base: 1 / 2, dots: 0, tuplet: { actual: 3, normal: 2 } },
+  '16th triplet': { base: 1 / 4, dots: 0, tuplet: { actual: 3, normal: 2 } },
+  'Eighth fivelet': { base: 1 / 2, dots: 0, tuplet: { actual: 5, normal: 4 } },
+  Fivelet: { base: 1 / 4, dots: 0, tuplet: { actual: 5, normal: 4 } },
+  Sextuplet: { base: 1 / 4, dots: 0, tuplet: { actual: 6, normal: 4 } },
+  Sevenlet: { base: 1 / 4, dots: 0, tuplet: { actual: 7, normal: 4 } },
+  Ninelet: { base: 1 / 4, dots: 0, tuplet: { actual: 9, normal: 8 } },
+} satisfies Record<string, PenValue>;
+
 const theNote: Target = (item, chosen) => 'event' in item && item.event === chosen;
 
 const itsBracketOrTheNote: Target = (item, chosen) =>

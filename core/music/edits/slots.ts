@@ -40,10 +40,10 @@ export function slotsAt(place: Place): MusicEvent[] {
   });
 }
 
-/** Null at the end of the piece. */
+/** Where the chosen note or rest ends; null at the end of the piece. */
 export function nextSlot(place: Place): Cursor | null {
   const { cursor } = place;
-  const next = slotsAt(place).find(({ beat }) => beat > cursor.beat);
+  const next = measureAt(place).events.find(({ beat }) => beat > cursor.beat);
   if (next) return { ...cursor, beat: next.beat };
   const measureIndex = cursor.measureIndex + 1;
   return measureIndex < partAt(place).measures.length ? { ...cursor, measureIndex, beat: 0 } : null;

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PartExcerpt } from '@/components/notation/PartExcerpt';
+import { Segmented } from '@/components/ui/Segmented';
+import { Text } from '@/components/ui/Text';
+import { select } from '@/core/music/edits/draft';
+import { partAt } from '@/core/music/edits/slots';
+import { space, usePalette } from '@/theme';
+import type { Editing } from '../hooks/useDraft';
+import { MeasureBar } from './MeasureBar';
+import { SlotGrid } from './SlotGrid';
+
+/** Room for a staff with its usual marks, so that the grid holds still as they are written. */
+const STAFF_HEIGHT = 124;
+
+export function MeasurePanel(editing: Editing): ReactElement {
+  const { draft, setDraft } = editing;
+  const palette = usePalette();
+  const { partIndex, measureIndex } = draft.cursor;
+  return (
+    <View style={[styles.panel, { backgroundColor: palette.paper }]}>
+      <Segmented
+        label="Part to edit"
+        choices={draft.music.parts.map(({ name }, value) => ({ value, label: name }))}
+        value={partIndex}
+        onChange={(chosen) => setDraft(select(draft, { partIndex: chosen }))}
+      />
+      <MeasureBar {...editing} />
+      <View style={styles.staff}>
+        <PartExcerpt part={partAt(draft)} firstIndex={measureIndex} lastIndex={measureIndex} />
+      </View>
+      <SlotGrid {...editing} />
+      <Text variant="bodySmall" tone="textMuted" centered style={styles.hint}>
+        Choose a note value, then tap out the sticking. Fill repeats it to the barline.
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.xs, padding: space.sm },
+  staff: { minHeight: STAFF_HEIGHT, justifyContent: 'center' },
+  hint: { padding: space.xs },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { TextField } from '@/components/ui/TextField';
+import { typeIn } from '@/core/music/edits/draft';
+import { capTempo, fieldErrors } from '@/core/music/edits/finish';
+import type { Editing } from '../hooks/useDraft';
+
+export function PieceCard({ draft, setDraft }: Editing): ReactElement {
+  const errors = fieldErrors(draft);
+  return (
+    <Card>
+      <TextField
+        label="Title"
+        value={draft.title}
+        error={errors.title}
+        selectTextOnFocus
+        autoCapitalize="words"
+        returnKeyType="done"
+        onChangeText={(text) => setDraft(typeIn(draft, 'title', text))}
+      />
+      <TextField
+        label="Written tempo (BPM)"
+        value={draft.tempo}
+        error={errors.tempo}
+        selectTextOnFocus
+        inputMode="numeric"
+        returnKeyType="done"
+        onChangeText={(text) => setDraft(typeIn(draft, 'tempo', text))}
+        onBlur={() => setDraft(capTempo(draft))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { type Change, commit, type Draft, openDraft } from '@/core/music/edits/draft';
+import type { Music } from '@/core/music/types';
+import { ask, showError } from '@/store/messages';
+
+type Edit<Args extends unknown[]> = (draft: Draft, ...args: Args) => Change;
+
+export interface Editing {
+  draft: Draft;
+  /** For what costs no notes: choosing a slot, typing and Undo. */
+  setDraft: (draft: Draft) => void;
+  /** Makes an edit, asking first if it drops notes, or says why it can't be made. */
+  edit: <Args extends unknown[]>(edit: Edit<Args>, ...args: Args) => void;
+}
+
+export interface EditingSheet extends Editing {
+  onClose: () => void;
+}
+
+/** A sheet closes before its edit, to make way for any question. */
+export function closingOnEdit({ onClose, ...editing }: EditingSheet): Editing {
+  return {
+    ...editing,
+    edit(edit, ...args) {
+      onClose();
+      editing.edit(edit, ...args);
+    },
+  };
+}
+
+function confirmDropping(count: number): Promise<boolean> {
+  return ask({
+    title: count === 1 ? 'Remove 1 note?' : `Remove ${count.toLocaleString()} notes?`,
+    message: 'This change takes out music that is written. Undo brings it back.',
+    confirmLabel: 'Remove',
+  });
+}
+
+export function useDraft(music: Music): Editing {
+  const [draft, setDraft] = useState(() => openDraft(music));
+  return {
+    draft,
+    setDraft,
+    async edit(edit, ...args) {
+      try {
+        const change = edit(draft, ...args);
+        if (change.droppedNotes && !(await confirmDropping(change.droppedNotes))) return;
+        setDraft(commit(draft, change));
+      } catch (error) {
+        showError(error);
+      }
+    },
+  };
+}
