@@ -3,7 +3,7 @@ import type { Rep } from './rep';
 export const CLEAN_SCORE_PCT = 90;
 const CLEAN_HITS_PCT = 80;
 const NOTES_PER_SLIP = 25;
-const LOWEST_MEASURE_PCT = 70;
+export const LOWEST_MEASURE_PCT = 70;
 
 export type RepQuality = Pick<
   Rep,

@@ -1,0 +1,51 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import type { MeasureLabel } from '@/core/music/measureLabels';
+import { isClean } from '@/core/progress/clean';
+import type { Rep } from '@/core/progress/rep';
+import { loopName } from '../words';
+
+interface Props {
+  reps: Rep[];
+  labels: MeasureLabel[];
+}
+
+const SHOWN = 10;
+
+function whenPlayed({ playedAt }: Rep): string {
+  return format(playedAt, isThisYear(playedAt) ? 'MMM d, p' : 'PP');
+}
+
+export function LatestReps({ reps, labels }: Props): ReactElement {
+  const latest = reps.slice(-SHOWN).reverse();
+  const whatPlayed = ({ wholePiece, loopStart, loopEnd }: Rep): string =>
+    wholePiece ? 'Whole piece' : loopName({ start: loopStart, end: loopEnd }, labels);
+  return (
+    <Card title="Latest reps" flush>
+      {latest.map((rep) => (
+        <Row
+          key={rep.id}
+          title={whatPlayed(rep)}
+          subtitle={`${rep.tempo} BPM · ${whenPlayed(rep)}`}
+          detail={
+            <View style={styles.score}>
+              <Text variant="titleMedium">{rep.scorePct}%</Text>
+              {isClean(rep) && (
+                <Text variant="labelMedium" tone="good">
+                  Clean
+                </Text>
+              )}
+            </View>
+          }
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ score: { alignItems: 'flex-end' } });
