@@ -1,5 +1,5 @@
+import type { MeasureEstimate } from './estimates';
 import { CLEF_WIDTH } from './marks/staff';
-import type { MeasurePlan } from './measurePlan';
 
 const MAX_MEASURES_ON_LINE = 8;
 // Costs, beside a line's own: the square of the share of it that is spare.
@@ -10,19 +10,19 @@ const ODD_COUNT_COST = 0.08;
  * Splits measures into the lines that are most evenly full. Where it costs little, a rehearsal
  * mark starts a line, and measures stay in pairs as phrases do.
  */
-export function breakIntoLines(plans: MeasurePlan[], width: number): MeasurePlan[][] {
+export function breakIntoLines(measures: MeasureEstimate[], width: number): MeasureEstimate[][] {
   // The best way to set the measures from each one on: its cost, and where its first line ends.
-  const costs = Array<number>(plans.length + 1).fill(Infinity);
-  const ends = plans.map((_, start) => start + 1);
-  costs[plans.length] = 0;
-  for (let start = plans.length - 1; start >= 0; start--) {
+  const costs = Array<number>(measures.length + 1).fill(Infinity);
+  const ends = measures.map((_, start) => start + 1);
+  costs[measures.length] = 0;
+  for (let start = measures.length - 1; start >= 0; start--) {
     let used = CLEF_WIDTH;
     let buriedCost = 0;
-    for (let count = 1; count <= Math.min(MAX_MEASURES_ON_LINE, plans.length - start); count++) {
-      const { easyWidth, measure } = plans[start + count - 1];
-      used += easyWidth;
+    for (let count = 1; count <= Math.min(MAX_MEASURES_ON_LINE, measures.length - start); count++) {
+      const last = measures[start + count - 1];
+      used += last.width;
       if (count > 1 && used > width) break;
-      if (count > 1 && measure.rehearsal) buriedCost += BURIED_REHEARSAL_COST;
+      if (count > 1 && last.measure.rehearsal) buriedCost += BURIED_REHEARSAL_COST;
       const spare = Math.max(0, 1 - used / width);
       const cost = spare ** 2 + buriedCost + (count % 2) * ODD_COUNT_COST + costs[start + count];
       if (cost <= costs[start]) {
@@ -31,9 +31,9 @@ export function breakIntoLines(plans: MeasurePlan[], width: number): MeasurePlan
       }
     }
   }
-  const lines: MeasurePlan[][] = [];
-  for (let start = 0; start < plans.length; start = ends[start]) {
-    lines.push(plans.slice(start, ends[start]));
+  const lines: MeasureEstimate[][] = [];
+  for (let start = 0; start < measures.length; start = ends[start]) {
+    lines.push(measures.slice(start, ends[start]));
   }
   return lines;
 }

@@ -48,9 +48,8 @@ export interface PlacedNote extends Note {
 /** A line's notes, for the marks that run from one to another. */
 export interface NoteLine {
   notes: PlacedNote[];
-  /** The events on either side of the line. */
-  before: MusicEvent | undefined;
-  after: MusicEvent | undefined;
+  /** Also knows the events just before and after the line. */
+  eventAt: (index: number) => MusicEvent | undefined;
 }
 
 interface HeadStyle {
@@ -68,9 +67,9 @@ const HEAD_STYLES = {
     unisonSize: 1,
   },
   shot: {
-    symbols: ['noteheadXDoubleWhole', 'noteheadXWhole', 'noteheadXHalf', 'noteheadXBlack'],
+    symbols: ['noteheadXDoubleWhole', 'noteheadXWhole', 'noteheadXHalf', 'noteheadHeavyX'],
     stemY: -0.42,
-    unisonSize: 1.5,
+    unisonSize: 1.4,
   },
   rim: {
     symbols: [
@@ -125,7 +124,7 @@ const TENOR_YS = [0.5, 1.5, 2.5, 3.5, -0.5, -1];
 const TOP_BASS_Y = -0.5;
 const MAX_BASSES_ON_SPACES = 6;
 
-function drumY(drum: number, part: Part): number {
+export function drumY(drum: number, part: Part): number {
   if (part.drum === 'snare') return SNARE_Y;
   if (part.drum === 'tenors') return TENOR_YS[Math.min(drum, TENOR_YS.length) - 1];
   return TOP_BASS_Y + (drum - 1) * (kitSize(part) > MAX_BASSES_ON_SPACES ? 0.5 : 1);
@@ -145,10 +144,11 @@ function drumHeads(event: MusicEvent, part: Part): Head[] {
   return heads;
 }
 
-function noteOf(event: MusicEvent, part: Part, fillsMeasure: boolean): Note {
+export function noteOf(event: MusicEvent, part: Part, fillsMeasure = false): Note {
   const value = fillsMeasure ? WHOLE : noteValue(writtenLength(event));
   const unison = !event.rest && isUnison(event, part);
-  const style = HEAD_STYLES[event.rim ? 'shot' : (event.click ?? (unison ? 'slash' : 'plain'))];
+  const style =
+    HEAD_STYLES[event.rim ? 'shot' : (event.click ?? (unison && !event.cue ? 'slash' : 'plain'))];
   const symbol = symbolFor(value.base, event.rest ? RESTS : style.symbols);
   const size = (event.cue ? CUE_SIZE : 1) * (unison ? style.unisonSize : 1);
   const heads =

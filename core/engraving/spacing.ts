@@ -1,3 +1,4 @@
+import type { MusicEvent } from '../music/types';
 import { sum } from '../statistics';
 import { ARTICULATION_WIDTH } from './marks/articulations';
 import { dynamicHalfWidth } from './marks/dynamics';
@@ -24,9 +25,13 @@ const CLEARANCE = 0.3;
 const LETTER_CLEARANCE = 0.18;
 const AFTER_BARLINE = 1.1;
 const BEFORE_BARLINE = 0.9;
-const QUARTER_GAP = 3.7;
+const QUARTER_GAP = 3.35;
 /** Twice the length gets about one and a half times the room. */
 const GAP_EXPONENT = 0.58;
+
+export function timeGap({ duration }: MusicEvent): number {
+  return QUARTER_GAP * duration ** GAP_EXPONENT;
+}
 
 /** A tuplet with few notes may be narrower than its own number. */
 function widenForLabel(minGaps: number[], bracket: Bracket, notes: Note[]): void {
@@ -59,7 +64,7 @@ export function spacingOf(notes: Note[], brackets: Bracket[]): Spacing {
   xs.push(Math.max(notesEdge - CLEARANCE + BEFORE_BARLINE, stickingEdge, dynamicsEdge));
   const minGaps = notes.map((_, i) => xs[i + 1] - xs[i]);
   for (const bracket of brackets) widenForLabel(minGaps, bracket, notes);
-  const timeGaps = notes.map(({ event }) => QUARTER_GAP * event.duration ** GAP_EXPONENT);
+  const timeGaps = notes.map(({ event }) => timeGap(event));
   return { indent: xs[0], minGaps, timeGaps };
 }
 

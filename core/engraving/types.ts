@@ -1,5 +1,4 @@
-import type { Part } from '../music/types';
-import type { LinePlan } from './linePlan';
+import type { Measure, Part } from '../music/types';
 
 // Every length is in staff spaces. x runs right and y runs down.
 
@@ -72,22 +71,27 @@ export interface PageOptions {
   bassDrum?: number | null;
 }
 
-export interface MeasureRange {
-  firstIndex: number;
-  lastIndex: number;
+export interface PageMeasure {
+  /** Its place in the part. */
+  index: number;
+  measure: Measure;
+  /** Its number on the player's paper. */
+  label: string;
+  showsMeter: boolean;
 }
 
-export interface PageLine extends MeasureRange {
+export interface PageLine {
+  firstIndex: number;
+  lastIndex: number;
   /** From the top of the page. Lines touch: each holds its own margins above and below. */
   y: number;
   height: number;
-  /** For `engraveLine` only. */
-  plan: LinePlan;
 }
 
 export interface Page {
   part: Part;
   bassDrum: number | null;
+  measures: PageMeasure[];
   width: number;
   height: number;
   lines: PageLine[];

@@ -1,13 +1,13 @@
 import { noteValue } from '../../music/events';
 import { tempoUnit } from '../../music/meter';
-import type { Measure, TempoMark, TimeSig } from '../../music/types';
+import type { TempoMark, TimeSig } from '../../music/types';
 import { lastIndexAtOrBefore } from '../../sorted';
 import { clamp } from '../../statistics';
 import { type GlyphName, glyphOf } from '../glyphs';
 import { THICKNESS } from '../metrics';
 import type { Pen } from '../pen';
 import { CAP_HEIGHT, textWidth, wrapText } from '../text';
-import type { EngravedMeasure, Role } from '../types';
+import type { EngravedMeasure, PageMeasure, Role } from '../types';
 import { fitsOverBarline, NUMBER_SIZE } from './measureNumbers';
 
 /** Words above the music: staff text, a rehearsal mark, a tempo or a long measure number. */
@@ -22,16 +22,15 @@ export interface PlacedCaption extends Caption {
   row: number;
 }
 
-interface Captioned extends EngravedMeasure {
-  measure: Measure;
-  label: string;
-}
+type Captioned = PageMeasure & EngravedMeasure;
 
 export const CAPTION_ROW_HEIGHT = 2.6;
 export const CAPTION_DESCENT = 0.6;
 const SIZE = 1.7;
-const GAP = 0.7;
+const STAFF_TEXT_SIZE = 1.55;
+const GAP = 0.8;
 const FRAME_PADDING = 0.55;
+const USUAL_TEMPO_WIDTH = 6;
 const TEMPO_NOTE = { size: 0.58, lift: 0.3, dotWidth: 0.45 };
 const TEMPO_NOTES: Record<number, GlyphName> = {
   4: 'metNoteWhole',
@@ -86,11 +85,23 @@ function beatX({ measure: { events }, eventXs, right }: Captioned, beat: number)
   return eventXs[i] + share * ((eventXs[i + 1] ?? right) - eventXs[i]);
 }
 
-export function hasCaptions({ rehearsal, tempos, events }: Measure, label: string): boolean {
-  return !!rehearsal || !!tempos || !fitsOverBarline(label) || events.some(({ text }) => text);
+/** About the room that a measure's captions take side by side; 0 when it has none. */
+export function captionsWidth({ measure, label }: PageMeasure): number {
+  const { rehearsal, tempos = [], events } = measure;
+  let width = tempos.length * (USUAL_TEMPO_WIDTH + GAP);
+  if (rehearsal) width += textWidth(rehearsal, SIZE) + GAP;
+  if (!fitsOverBarline(label)) width += textWidth(label, NUMBER_SIZE) + GAP;
+  for (const { text } of events) if (text) width += textWidth(text, STAFF_TEXT_SIZE) + GAP;
+  return width;
 }
 
-/** Captions never move the notes: each stays on the line, and goes above any that it would touch. */
+/** The lowest of `count` rows in a stack that none of these captions is in. */
+function lowestFreeRow(captions: PlacedCaption[], count: number): number {
+  const rows = captions.map(({ row }) => row).sort((a, b) => a - b);
+  return rows.reduce((free, row) => (row < free + count ? row + 1 : free), 0);
+}
+
+/** Captions never move the notes: each stays on the line, in the lowest row that has room. */
 export function placeCaptions(measures: Captioned[], lineWidth: number): PlacedCaption[] {
   const placed: PlacedCaption[] = [];
   /** Takes the rows of one caption, and gives the x at which the next may start. */
@@ -98,17 +109,17 @@ export function placeCaptions(measures: Captioned[], lineWidth: number): PlacedC
     if (rows.length === 0) return wantedLeft;
     const width = Math.max(...rows.map((row) => row.width));
     const left = clamp(wantedLeft, 0, lineWidth - width);
-    const beneath = placed.filter(
-      (other) => other.left < left + width + GAP / 2 && left < other.left + other.width + GAP / 2,
+    const inTheWay = placed.filter(
+      (other) => other.left < left + width + GAP && left < other.left + other.width + GAP,
     );
-    const topRow = Math.max(-1, ...beneath.map(({ row }) => row)) + rows.length;
+    const topRow = lowestFreeRow(inTheWay, rows.length) + rows.length - 1;
     rows.forEach((caption, i) => placed.push({ ...caption, left, row: topRow - i }));
     return left + width + GAP;
   };
   const headLeft = glyphOf('noteheadBlack').right / 2;
   for (const { measure, eventXs } of measures) {
     measure.events.forEach(({ text }, i) => {
-      if (text) place(words('staffText', text, SIZE, lineWidth), eventXs[i] - headLeft);
+      if (text) place(words('staffText', text, STAFF_TEXT_SIZE, lineWidth), eventXs[i] - headLeft);
     });
   }
   measures.forEach((captioned, i) => {

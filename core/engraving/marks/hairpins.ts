@@ -30,9 +30,7 @@ export function hairpinRight(before: MusicEvent | undefined, event: MusicEvent):
   return carriesOn(before, event) ? MARGIN : startOffset(event) + MIN_LENGTH;
 }
 
-export function drawHairpins(pen: Pen, { notes, before, after }: NoteLine, baseline: number): void {
-  const eventAt = (i: number): MusicEvent | undefined =>
-    i < 0 ? before : (notes[i]?.event ?? after);
+export function drawHairpins(pen: Pen, { notes, eventAt }: NoteLine, baseline: number): void {
   const continuesAt = (i: number): boolean => carriesOn(eventAt(i - 1), eventAt(i));
   const runs = runsOf(
     wholeRun(notes),

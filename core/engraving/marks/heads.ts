@@ -6,6 +6,7 @@ const DOT_GAP = 0.3;
 const DOT_PITCH = 0.7;
 const LEDGER_Y = -1;
 const LEDGER_OVERHANG = 0.3;
+const REST_MARGIN = 0.2;
 
 function displacement({ halfWidth }: Note): number {
   return 2 * halfWidth - THICKNESS.stem;
@@ -16,7 +17,7 @@ function ledgerOverhang({ heads }: Note): number {
 }
 
 export function headsLeft(note: Note): number {
-  return note.halfWidth + ledgerOverhang(note);
+  return note.halfWidth + (note.event.rest ? REST_MARGIN : ledgerOverhang(note));
 }
 
 export function headsRight(note: Note): number {

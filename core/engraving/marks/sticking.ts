@@ -14,6 +14,10 @@ function stickingOf({ stickingText, sticking }: MusicEvent): string {
   return stickingText ?? sticking ?? '';
 }
 
+export function hasSticking(event: MusicEvent): boolean {
+  return stickingOf(event) !== '' || !!event.graces?.some((grace) => grace.stickingText);
+}
+
 export function stickingRight({ event }: Note): number {
   return textWidth(stickingOf(event), STICKING_SIZE) / 2;
 }

@@ -13,7 +13,9 @@ export const TIE_DEPTH = 0.75;
 const MIN_SAG = 0.42;
 
 /** The last note of a piece may be tied too: a roll that releases at the top of the exercise. */
-export function isTie(from: MusicEvent | undefined, to: MusicEvent | undefined): boolean {
+export function isTiedInto({ eventAt }: NoteLine, index: number): boolean {
+  const from = eventAt(index - 1);
+  const to = eventAt(index);
   return !!from && !from.rest && !to?.rest && !!(from.tieToNext || to?.tied);
 }
 
@@ -40,14 +42,14 @@ function drawTie(pen: Pen, from: PlacedNote, to: PlacedNote, left: number, right
 }
 
 /** Across a line break or a time signature, a tie is drawn as two halves. */
-export function drawTies(pen: Pen, { notes, before, after }: NoteLine): void {
-  notes.forEach((note, i) => {
-    const next = notes[i + 1];
-    if (note.followsSign && isTie(notes[i - 1]?.event ?? before, note.event)) {
+export function drawTies(pen: Pen, line: NoteLine): void {
+  line.notes.forEach((note, i) => {
+    const next = line.notes[i + 1];
+    if (note.followsSign && isTiedInto(line, i)) {
       const [, right] = span(note, note);
       drawTie(pen, note, note, note.x - gracesLeft(note) - TIE_ROOM, right);
     }
-    if (!isTie(note.event, next?.event ?? after)) return;
+    if (!isTiedInto(line, i + 1)) return;
     if (next && !next.followsSign) drawTie(pen, note, next, ...span(note, next));
     else drawTie(pen, note, note, span(note, note)[0], note.endX);
   });

@@ -21,11 +21,10 @@ const LABEL_HEIGHT = 1.3;
 const LABEL_MARGIN = 0.35;
 const HOOK_LENGTH = 0.65;
 
-/** A bare number means the next power of two below it, or, in a compound meter, a multiple of 3. */
+/** A bare number fills a plain value, or a dotted one in a compound meter. Others show a ratio. */
 function labelOf({ actual, normal }: Tuplet, isCompound: boolean): GlyphName[] {
   const isUsual =
-    (Number.isInteger(Math.log2(normal)) && normal < actual && actual < 2 * normal) ||
-    (isCompound && normal % 3 === 0);
+    (Number.isInteger(Math.log2(normal)) && normal < actual) || (isCompound && normal % 3 === 0);
   const number = digitGlyphs('tuplet', actual);
   return isUsual ? number : [...number, 'tupletColon', ...digitGlyphs('tuplet', normal)];
 }
