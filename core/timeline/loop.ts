@@ -1,3 +1,4 @@
+import { type MeasureLabel, rangeText } from '../music/measureLabels';
 import { clamp } from '../statistics';
 import type { Loop } from './types';
 
@@ -21,4 +22,9 @@ export function loopFault({ start, end }: Loop, measureCount: number): string | 
 export function fitLoop({ start, end }: Loop, measureCount: number): Loop {
   const last = clamp(end, 1, measureCount);
   return { start: clamp(start, 1, last), end: last };
+}
+
+/** "measure 5" or "measures 5–6", by the numbers on the player's paper. */
+export function loopName(labels: readonly MeasureLabel[], { start, end }: Loop): string {
+  return `${start === end ? 'measure' : 'measures'} ${rangeText(labels[start - 1], labels[end - 1])}`;
 }
