@@ -4,7 +4,7 @@ import { space } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-interface Props {
+export interface StepperProps {
   label: string;
   value: number;
   min: number;
@@ -13,7 +13,14 @@ interface Props {
   onChange: (value: number) => void;
 }
 
-export function Stepper({ label, value, min, max, step = 1, onChange }: Props): ReactElement {
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  onChange,
+}: StepperProps): ReactElement {
   return (
     <View style={styles.row}>
       <Text variant="titleMedium" style={styles.label}>

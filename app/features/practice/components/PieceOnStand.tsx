@@ -1,0 +1,52 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { releaseAudio } from '@/store/audio';
+import type { Piece } from '@/core/music/types';
+import { closeRun, stopRun, useRun } from '@/store/practiceRun';
+import { usePalette } from '@/theme';
+import { useMusicStand } from '../hooks/useMusicStand';
+import { usePractice } from '../hooks/usePractice';
+import { useShortcuts } from '../hooks/useShortcuts';
+import { PlayingView } from './playing/PlayingView';
+import { RestView } from './playing/RestView';
+import { ResultView } from './result/ResultView';
+import { SetupView } from './setup/SetupView';
+
+function stopOnLeaving(): () => void {
+  return () => {
+    stopRun();
+    void releaseAudio();
+  };
+}
+
+/** A loaded piece, through setting up, playing, resting between sets, and the result. */
+export function PieceOnStand({ piece }: { piece: Piece }): ReactElement {
+  const { paper } = usePalette();
+  const practice = usePractice(piece);
+  const { isRunning, isListening, isResting, set, rep, ladder } = useRun();
+
+  const stepTempo = (direction: 1 | -1): void => {
+    const changes = { tempo: practice.setup.tempo + direction * practice.tempoStep };
+    if (isRunning) return (isListening ? practice.listen : practice.start)(changes);
+    closeRun();
+    practice.change(changes);
+  };
+
+  useMusicStand(isRunning);
+  useShortcuts({ startOrStop: isRunning ? stopRun : practice.start, stepTempo });
+  useFocusEffect(stopOnLeaving);
+  useEffect(() => closeRun, []);
+
+  function view(): ReactElement {
+    if (set) return <PlayingView practice={practice} set={set} onStepTempo={stepTempo} />;
+    if (!rep) return <SetupView practice={practice} />;
+    return isResting ? (
+      <RestView rep={rep} ladder={ladder} />
+    ) : (
+      <ResultView practice={practice} rep={rep} />
+    );
+  }
+
+  return <SafeAreaView style={{ flex: 1, backgroundColor: paper }}>{view()}</SafeAreaView>;
+}

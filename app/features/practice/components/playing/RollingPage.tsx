@@ -1,0 +1,65 @@
+import { memo, type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { loopPage, type ViewSize } from '@/core/practice/loopPage';
+import { type Keyframes, ScoreRoll } from '@/core/practice/scoreRoll';
+import type { RunningSet } from '@/store/practiceSet';
+import { radius, usePalette } from '@/theme';
+import { useSpacePx } from '../../hooks/useSpacePx';
+import { useTakeClock, useTakeValue } from '../../hooks/useTakeClock';
+import { PAGE_MARGIN } from '../page/Paper';
+import { RollingLine } from './RollingLine';
+
+/** In staff spaces: from the beams down to the sticking. */
+const PLAYHEAD = { above: 6, below: 4.5, width: 0.6 };
+
+function valueAt({ seconds, values }: Keyframes, repSeconds: number): number {
+  'worklet';
+  return interpolate(repSeconds, seconds, values, 'clamp');
+}
+
+/** The loop, rolling under the playhead. React draws once a line; frames only move two views. */
+export const RollingPage = memo(function RollingPage(
+  props: ViewSize & { set: RunningSet },
+): ReactElement {
+  const { set, widthPx, heightPx } = props;
+  const { timeline, passes, take } = set;
+  const palette = usePalette();
+  const wantedSpacePx = useSpacePx();
+  const { roll, spacePx } = useMemo(() => {
+    const fit = loopPage(timeline, { widthPx, heightPx }, wantedSpacePx);
+    return { ...fit, roll: new ScoreRoll(timeline, fit.page, heightPx / fit.spacePx, passes) };
+  }, [timeline, passes, widthPx, heightPx, wantedSpacePx]);
+  const place = useTakeValue(take, (seconds) => roll.placeAt(seconds));
+  const { lines, playheadX, playheadY, scrollY } = useMemo(() => roll.viewAt(place), [roll, place]);
+
+  const clock = useTakeClock(take);
+  const scrolled = useAnimatedStyle(() => ({
+    transform: [{ translateY: -valueAt(scrollY, clock.get()) * spacePx }],
+  }));
+  const moved = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: (valueAt(playheadX, clock.get()) - PLAYHEAD.width / 2) * spacePx },
+      { translateY: (valueAt(playheadY, clock.get()) - PLAYHEAD.above) * spacePx },
+    ],
+  }));
+  const playhead = {
+    width: PLAYHEAD.width * spacePx,
+    height: (PLAYHEAD.above + PLAYHEAD.below) * spacePx,
+    backgroundColor: palette.primary,
+  };
+
+  return (
+    <Animated.View style={[styles.roll, scrolled]}>
+      {lines.map(({ key, ...line }) => (
+        <RollingLine key={key} {...line} set={set} spacePx={spacePx} />
+      ))}
+      <Animated.View role="img" aria-label="Playhead" style={[styles.playhead, playhead, moved]} />
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  roll: { flex: 1, marginHorizontal: PAGE_MARGIN },
+  playhead: { position: 'absolute', borderRadius: radius.pill, opacity: 0.6 },
+});

@@ -1,0 +1,28 @@
+import { type ReactElement, useMemo } from 'react';
+import { Text } from '@/components/ui/Text';
+import { labelText, measureLabels } from '@/core/music/measureLabels';
+import { lastIndexAtOrBefore } from '@/core/sorted';
+import { passesDone, passStart } from '@/core/timeline/timeline';
+import type { RunningSet } from '@/store/practiceSet';
+import { useTakeValue } from '../../hooks/useTakeClock';
+
+/** Which pass and measure are being played. */
+export function Whereabouts({
+  set: { timeline, passes, take },
+}: {
+  set: RunningSet;
+}): ReactElement {
+  const labels = useMemo(() => measureLabels(timeline.part.measures), [timeline]);
+  const words = useTakeValue(take, (seconds) => {
+    const pass = Math.min(passesDone(timeline, seconds), (passes ?? Infinity) - 1);
+    const passSeconds = Math.max(0, seconds - passStart(timeline, pass));
+    const place = lastIndexAtOrBefore(timeline.measures, passSeconds, (at) => at.startSeconds);
+    const measure = labelText(labels[timeline.measures[place].index]);
+    return `Pass ${pass + 1}${passes ? ` of ${passes}` : ''} · Measure ${measure}`;
+  });
+  return (
+    <Text variant="titleLarge" numberOfLines={1}>
+      {words}
+    </Text>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { Field } from '@/components/ui/Field';
+import { Segmented } from '@/components/ui/Segmented';
+import { SliderField } from '@/components/ui/SliderField';
+import type { Backing, Mix } from '@/core/sound/mix';
+import { usePracticeOptions } from '@/store/practiceOptions';
+
+export const BACKING_NAMES: Record<Backing, string> = { line: 'Full line', click: 'Click only' };
+
+const BACKINGS = (['line', 'click'] as const).map((value) => ({
+  value,
+  label: BACKING_NAMES[value],
+}));
+
+const SUBDIVISIONS = [
+  { value: 'beats', label: 'Beats' },
+  { value: 'eighths', label: '8ths' },
+  { value: 'triplets', label: 'Triplets' },
+  { value: 'sixteenths', label: '16ths' },
+] as const;
+
+const LEVELS = [
+  { name: 'clickLevel', label: 'Click level' },
+  { name: 'lineLevel', label: 'Line level' },
+  { name: 'ownLevel', label: 'Your part' },
+] as const;
+
+export function SoundOptions(): ReactElement {
+  const mix = usePracticeOptions((options) => options.mix);
+  const change = (changes: Partial<Mix>): void =>
+    usePracticeOptions.setState({ mix: { ...mix, ...changes } });
+  return (
+    <>
+      <Field label="Play along with">
+        <Segmented
+          label="Play along with"
+          choices={BACKINGS}
+          value={mix.backing}
+          onChange={(backing) => change({ backing })}
+        />
+      </Field>
+      <Field label="Click">
+        <Segmented
+          label="Click"
+          choices={SUBDIVISIONS}
+          value={mix.subdivision}
+          onChange={(subdivision) => change({ subdivision })}
+        />
+      </Field>
+      {LEVELS.filter(({ name }) => mix.backing === 'line' || name === 'clickLevel').map(
+        ({ name, label }) => (
+          <SliderField
+            key={name}
+            label={label}
+            value={Math.round(100 * mix[name])}
+            min={0}
+            max={100}
+            step={10}
+            onChange={(percent) => change({ [name]: percent / 100 })}
+          />
+        ),
+      )}
+    </>
+  );
+}

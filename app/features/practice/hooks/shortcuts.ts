@@ -1,0 +1,6 @@
+export interface Shortcuts {
+  startOrStop: () => void;
+  stepTempo: (direction: 1 | -1) => void;
+}
+
+export type UseShortcuts = (shortcuts: Shortcuts) => void;

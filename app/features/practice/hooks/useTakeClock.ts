@@ -1,0 +1,46 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { type SharedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
+import type { Take } from '@/services/audio/take';
+
+const RESYNC_EVERY_MS = 100;
+/** The audio clock moves in steps of a few milliseconds, which easing hides. More is a real jump. */
+const JUMP_SECONDS = 0.04;
+const EASING = 0.1;
+
+function offsetFromWallClock(take: Take): number {
+  return take.playedSeconds() - Date.now() / 1000;
+}
+
+/** The take's rep time for animations. It runs on the UI thread, and follows the audio clock. */
+export function useTakeClock(take: Take): SharedValue<number> {
+  const offset = useSharedValue(offsetFromWallClock(take));
+  const seconds = useSharedValue(take.playedSeconds());
+  useFrameCallback(() => seconds.set(Date.now() / 1000 + offset.get()));
+  useEffect(() => {
+    let eased = offsetFromWallClock(take);
+    const timer = setInterval(() => {
+      const error = offsetFromWallClock(take) - eased;
+      eased += Math.abs(error) > JUMP_SECONDS ? error : EASING * error;
+      offset.set(eased);
+    }, RESYNC_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [take, offset]);
+  return seconds;
+}
+
+/** Something that changes now and then during a take. It renders only when it does. */
+export function useTakeValue<Value>(take: Take, valueAt: (repSeconds: number) => Value): Value {
+  const [value, setValue] = useState(() => valueAt(take.playedSeconds()));
+  const check = useEffectEvent(() => {
+    const next = valueAt(take.playedSeconds());
+    if (next !== value) setValue(next);
+  });
+  useEffect(() => {
+    let frame = requestAnimationFrame(function tick() {
+      check();
+      frame = requestAnimationFrame(tick);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return value;
+}
