@@ -12,14 +12,19 @@ import { namedBassCount } from './kit/drumNumbers';
 import { soundMeanings } from './kit/meanings';
 import type { Frame, ReadEvent, ReadPart, ReadScore, Sound } from './types';
 
+/** The choice for a part that is not left out. */
+export interface DrumChoice extends PartChoice {
+  drum: Drum;
+}
+
 interface Kit extends Pick<Part, 'drum' | 'drumCount'> {
   meaningOf: (sound: Sound) => SoundMeaning;
 }
 
 const PLAIN_HIT: SoundMeaning = { stroke: 'hit', drumNumber: null };
 
-function kitOf(part: ReadPart, drum: Drum, chosen: PartChoice['sounds']): Kit {
-  const meanings = soundMeanings(part, drum, chosen);
+function kitOf(part: ReadPart, { drum, sounds }: DrumChoice): Kit {
+  const meanings = soundMeanings(part, drum, sounds);
   const meaningOf = (sound: Sound): SoundMeaning => meanings.get(sound) ?? PLAIN_HIT;
   const numbers = [...meanings.values()].map(({ drumNumber }) => drumNumber ?? 0);
   const drumCount = Math.max(namedBassCount(part.kitNames), ...numbers);
@@ -75,21 +80,21 @@ function joinTies(measures: Measure[]): void {
 }
 
 /** One part of the file on a drum, over some or all of the score's frames. */
-export function arrangePart(part: ReadPart, choice: PartChoice, drum: Drum, frames: Frame[]): Part {
-  const kit = kitOf(part, drum, choice.sounds);
+export function arrangePart(part: ReadPart, choice: DrumChoice, frames: Frame[]): Part {
+  const kit = kitOf(part, choice);
   const measures = frames.map((frame) => ({
     ...frame,
     events: part.measures[frame.sourceMeasure - 1].map((read) => playedEvent(read, kit)),
   }));
   joinTies(measures);
-  const { drumCount } = kit;
+  const { drum, drumCount } = kit;
   return { id: choice.partId, drum, name: choice.name, measures, ...(drumCount && { drumCount }) };
 }
 
 /** The music that a score makes, given one choice for each of its parts. */
 export function arrange(score: ReadScore, choices: PartChoice[]): Music {
-  const parts = choices.flatMap((choice, i) =>
-    choice.drum ? [arrangePart(score.parts[i], choice, choice.drum, score.frames)] : [],
+  const parts = choices.flatMap(({ drum, ...choice }, i) =>
+    drum ? [arrangePart(score.parts[i], { ...choice, drum }, score.frames)] : [],
   );
   return { title: score.title, defaultTempo: score.defaultTempo, parts };
 }

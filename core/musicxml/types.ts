@@ -8,7 +8,7 @@ export interface Sound {
   name: string;
   /** Lines and spaces above the middle line: C5 is 1. */
   height: number;
-  /** MusicXML's name for the notehead, or `cue` for a cue note. */
+  /** MusicXML's name for the notehead, or `cue` or `hidden` for such a note. */
   head: string;
 }
 

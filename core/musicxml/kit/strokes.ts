@@ -27,7 +27,8 @@ export function isWrittenAsUnison({ name, head }: Sound): boolean {
 /** How a sound is played. The instrument's name comes before the notehead, on which kits differ. */
 export function guessStroke(sound: Sound, drum: Drum): { stroke: StrokeKind; isSure: boolean } {
   const { name, head } = sound;
-  if (head === 'cue' || /visual/i.test(name)) return { stroke: 'cue', isSure: false };
+  if (head === 'cue' || head === 'hidden' || /visual/i.test(name))
+    return { stroke: 'cue', isSure: false };
   const named = NAMED_STROKES.find(([pattern]) => pattern.test(name));
   if (named) return { stroke: named[1], isSure: true };
   if (isAccessory(sound)) return { stroke: 'rim', isSure: false };

@@ -11,14 +11,13 @@ import { FERMATA_NOTICE, isTwoNoteTremolo, readMarks, signsOn } from './notation
 import type { SoundList } from './soundList';
 import { attachWords, type NoteWord } from './sticking';
 import { readRatio, TupletTracker } from './tuplets';
-import type { Meter, Timed, WrittenGrace, WrittenMeasure, WrittenNote } from './types';
+import type { Meter, Timed, WrittenGrace, WrittenMeasure } from './types';
 import { namedLength } from './values';
 
 /** A measure while it is being read. */
 interface Draft {
   measure: WrittenMeasure;
   words: NoteWord[];
-  hiddenNotes: WrittenNote[];
   tupletsByVoice: Map<string, TupletTracker>;
   /** The time of the last note, which the rest of its chord shares. */
   chord?: Timed;
@@ -38,15 +37,24 @@ function startDraft({ attributes }: XmlElement, index: number, meter: Meter): Dr
     notices: [],
     scoreNotices: [],
   };
-  return { measure, words: [], hiddenNotes: [], tupletsByVoice: new Map() };
+  return { measure, words: [], tupletsByVoice: new Map() };
 }
 
-function finish({ measure, words, hiddenNotes }: Draft): WrittenMeasure {
-  // Beside printed notes, hidden ones only steer playback. Alone, they are what a sign stands for.
-  if (measure.notes.length === 0) measure.notes = hiddenNotes;
-  else if (hiddenNotes.length > 0) measure.notices.push('Hidden notes were left out.');
+/** A hidden note under a printed one only steers the notation program's playback. */
+function dropPlaybackNotes(measure: WrittenMeasure): void {
+  const printed = measure.notes.filter(({ sound }) => sound.head !== 'hidden');
+  const kept = measure.notes.filter(
+    ({ sound, start }) =>
+      sound.head !== 'hidden' || !printed.some((note) => note.start <= start && start < note.end),
+  );
+  if (kept.length < measure.notes.length) measure.notices.push('Hidden notes were left out.');
+  measure.notes = kept;
+}
+
+function finish({ measure, words }: Draft): WrittenMeasure {
   const starts = new Set([...measure.notes, ...measure.rests].map(({ start }) => start));
   if (starts.size > MAX_EVENTS_IN_MEASURE) throw crowdedMeasure(measure.number);
+  dropPlaybackNotes(measure);
   measure.notes.sort((a, b) => a.start - b.start);
   if (measure.notes.length > 0 && words.length > 0) attachWords(words, measure.notes);
   return measure;
@@ -156,9 +164,9 @@ export class PartReader {
       return this.dropGraces(measure);
     }
     if (end === start) throw badMeasure(measure.number, 'has a note with no length');
-    const notes = note.attributes['print-object'] === 'no' ? draft.hiddenNotes : measure.notes;
     const sound = this.sounds.soundOf(note);
-    notes.push({ start, end, brackets, voice, sound, marks, graces: this.waitingGraces.splice(0) });
+    const graces = this.waitingGraces.splice(0);
+    measure.notes.push({ start, end, brackets, voice, sound, marks, graces });
     const beam = textOf(note, 'beam');
     if (beam === 'begin') measure.beams.push({ start, end });
     if (beam === 'end' && measure.beams.length > 0)

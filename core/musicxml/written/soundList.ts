@@ -12,6 +12,11 @@ function stepsAboveC0(step: string, octave: string): number {
 const TREBLE_MIDDLE_LINE = stepsAboveC0('B', '4');
 const BASS_MIDDLE_LINE = stepsAboveC0('D', '3');
 
+function headOf(note: XmlElement): string {
+  if (note.attributes['print-object'] === 'no') return 'hidden';
+  return child(note, 'cue') ? 'cue' : textOf(note, 'notehead') || 'normal';
+}
+
 /** Collects the different sounds that one part's notes use. */
 export class SoundList {
   /** Whether the part has shown a percussion clef or an unpitched note. */
@@ -31,7 +36,7 @@ export class SoundList {
 
   soundOf(note: XmlElement): Sound {
     const name = this.heading.instruments.get(child(note, 'instrument')?.attributes.id ?? '') ?? '';
-    const head = child(note, 'cue') ? 'cue' : textOf(note, 'notehead') || 'normal';
+    const head = headOf(note);
     const height = this.heightOf(note);
     const key = `${height} ${head} ${name}`;
     return this.found.get(key) ?? this.add(key, { key: tidy(key), name, height, head: tidy(head) });

@@ -10,7 +10,8 @@ async function describe(file: string): Promise<object> {
   const parts = score.parts.map((part, i) => {
     const { sourceId, name, suggestedDrum: drum } = part;
     // A part with no drum is shown as its rhythm on a snare.
-    const { measures, drumCount } = arrangePart(part, choices[i], drum ?? 'snare', score.frames);
+    const choice = { ...choices[i], drum: drum ?? 'snare' };
+    const { measures, drumCount } = arrangePart(part, choice, score.frames);
     return { sourceId, name, drum, drumCount, measures };
   });
   const { title, defaultTempo } = score;
