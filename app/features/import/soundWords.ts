@@ -3,8 +3,8 @@ import type { Sound } from '@/core/musicxml/types';
 
 export const STROKE_NAMES: Record<StrokeKind, string> = {
   hit: 'Hit',
-  shot: 'Rim shot',
-  rim: 'Rim click',
+  shot: 'Shot',
+  rim: 'Rim',
   stick: 'Stick click',
   buzz: 'Buzz',
   cue: 'Cue',
@@ -45,7 +45,7 @@ export function drumText(drumNumber: number | null, drum: Drum): string {
   return isSpock ? `Spock ${drumNumber - MAIN_TENORS}` : `Drum ${drumNumber}`;
 }
 
-/** "Rim shot" or "Drum 2 · Rim shot". */
+/** "Shot" or "Drum 2 · Shot". */
 export function meaningText({ stroke, drumNumber }: SoundMeaning, drum: Drum): string {
   if (stroke === 'cue') return 'Cue, not scored';
   return drum === 'snare'

@@ -5,7 +5,8 @@ import { readScore } from '../readScore';
 import { importedMusic } from '../source';
 import { snareXml } from './xml';
 
-export const read = (file, name = 'lick.musicxml', options) => readScore(Uint8Array.from(Buffer.from(file)), name, options);
+export const read = (file, name = 'lick.musicxml', options) =>
+  readScore(Uint8Array.from(Buffer.from(file)), name, options);
 
 /** Imports with every suggestion accepted. The music has passed the schema; the rest is of its first part. */
 export async function importFile(file) {
@@ -22,4 +23,8 @@ export const importSnare = (...measures) => importFile(snareXml(...measures));
 /** One field of each item, with null where it is absent. */
 export const column = (items, field) => items.map((item) => item[field] ?? null);
 
-export const strokeBeats = (events) => column(events.filter(({ rest, tied }) => !rest && !tied), 'beat');
+export const strokeBeats = (events) =>
+  column(
+    events.filter(({ rest, tied }) => !rest && !tied),
+    'beat',
+  );

@@ -25,7 +25,8 @@ export function note(length = 1, options = {}) {
     tag('voice', voice),
     tag('type', TYPES[base]),
     '<dot/>'.repeat(dots),
-    ratio && tag('time-modification', tag('actual-notes', ratio[0]) + tag('normal-notes', ratio[1])),
+    ratio &&
+      tag('time-modification', tag('actual-notes', ratio[0]) + tag('normal-notes', ratio[1])),
     tag('notehead', head),
     tag('beam', options.beam),
     tag('notations', signs),
@@ -41,32 +42,42 @@ export const backup = (quarters) => tag('backup', tag('duration', ticks(quarters
 export const forward = (quarters) => tag('forward', tag('duration', ticks(quarters)));
 
 export const articulation = (name) => tag('articulations', `<${name}/>`);
-export const tremolo = (slashes, type = 'single') => tag('ornaments', `<tremolo type="${type}">${slashes}</tremolo>`);
+export const tremolo = (slashes, type = 'single') =>
+  tag('ornaments', `<tremolo type="${type}">${slashes}</tremolo>`);
 export const tupletSign = (type, [actual, normal] = []) =>
   `<tuplet type="${type}">${tag('tuplet-actual', tag('tuplet-number', actual))}${tag('tuplet-normal', tag('tuplet-number', normal))}</tuplet>`;
 
-export const direction = (sign, after = '') => tag('direction', tag('direction-type', sign) + after);
+export const direction = (sign, after = '') =>
+  tag('direction', tag('direction-type', sign) + after);
 export const words = (text, after) => direction(tag('words', text), after);
 export const offset = (quarters) => tag('offset', ticks(quarters));
 export const dynamic = (mark, after) => direction(tag('dynamics', `<${mark}/>`), after);
 export const wedge = (type) => direction(`<wedge type="${type}"/>`);
 export const tempo = (quarterBpm) => `<sound tempo="${quarterBpm}"/>`;
-export const time = (num, den) => tag('attributes', tag('time', tag('beats', num) + tag('beat-type', den)));
+export const time = (num, den) =>
+  tag('attributes', tag('time', tag('beats', num) + tag('beat-type', den)));
 export const measureStyle = (style) => tag('attributes', tag('measure-style', style));
 
 export const START_REPEAT = '<barline location="left"><repeat direction="forward"/></barline>';
-export const endRepeat = (times) => `<barline><repeat direction="backward"${times ? ` times="${times}"` : ''}/></barline>`;
-export const ending = (number, type = 'start') => `<barline><ending number="${number}" type="${type}"/></barline>`;
+export const endRepeat = (times) =>
+  `<barline><repeat direction="backward"${times ? ` times="${times}"` : ''}/></barline>`;
+export const ending = (number, type = 'start') =>
+  `<barline><ending number="${number}" type="${type}"/></barline>`;
 
 /** Each part is `{ name, kit, measures }`, where `kit` names the instruments that notes refer to by index. */
 export function scoreXml(parts, header = '<work><work-title>Lick</work-title></work>') {
   const listed = parts.map(({ name = 'Snare Drum', kit = [] }, p) => {
-    const instruments = kit.map((each, i) => `<score-instrument id="I${i}">${tag('instrument-name', each)}</score-instrument>`);
+    const instruments = kit.map(
+      (each, i) =>
+        `<score-instrument id="I${i}">${tag('instrument-name', each)}</score-instrument>`,
+    );
     return `<score-part id="P${p + 1}">${tag('part-name', name)}${instruments.join('')}</score-part>`;
   });
   const written = parts.map(({ measures, divisions = DIVISIONS }, p) => {
     const opening = tag('attributes', tag('divisions', divisions));
-    const bars = measures.map((xml, i) => `<measure number="${i + 1}">${i === 0 ? opening : ''}${xml}</measure>`);
+    const bars = measures.map(
+      (xml, i) => `<measure number="${i + 1}">${i === 0 ? opening : ''}${xml}</measure>`,
+    );
     return `<part id="P${p + 1}">\n${bars.join('\n')}\n</part>`;
   });
   const body = [header, tag('part-list', listed.join('')), ...written].join('\n');

@@ -28,10 +28,13 @@ export function MeaningFields({ drum, meaning, onChange }: Props): ReactElement 
         />
       </Field>
       {drum !== 'snare' && (
-        <Field label="Played on">
+        <Field label="Drum">
           <Segmented
-            label="Played on"
-            choices={numbers.map((value) => ({ value, label: drumText(value, drum) }))}
+            label="Drum"
+            choices={numbers.map((value) => ({
+              value,
+              label: drumText(value, drum).replace('Drum ', ''),
+            }))}
             value={meaning.drumNumber}
             onChange={(drumNumber) => onChange({ ...meaning, drumNumber })}
           />

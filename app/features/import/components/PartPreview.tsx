@@ -26,12 +26,8 @@ export function PartPreview({ part, frames, choice, sound }: Props): ReactElemen
     ),
   );
   if (first < 0) return <Text tone="textMuted">There are no notes to show.</Text>;
-  const shown = frames.slice(first, first + (sound ? 1 : OPENING_MEASURES));
-  return (
-    <PartExcerpt
-      part={arrangePart(part, choice, shown)}
-      firstIndex={0}
-      lastIndex={shown.length - 1}
-    />
-  );
+  const count = sound ? 1 : OPENING_MEASURES;
+  // One more than is shown, so that the excerpt doesn't end on a final barline.
+  const excerpt = arrangePart(part, choice, frames.slice(first, first + count + 1));
+  return <PartExcerpt part={excerpt} firstIndex={0} lastIndex={count - 1} />;
 }

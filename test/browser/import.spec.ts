@@ -1,0 +1,99 @@
+import { expect, test } from '@playwright/test';
+import { note, scoreXml, tempo } from '../../core/musicxml/testing/xml';
+import { showFile } from '../../dev/bench/import/showFile';
+import { button, openAsGuest, tab } from './support/app';
+import { chooseFile, openImport } from './support/importing';
+
+function bandScore(measureCount) {
+  const measures = (xml) => Array(measureCount).fill(xml);
+  return scoreXml([
+    { name: 'Tenor Trombone', measures: measures(tempo(132) + note(4, { isPitched: true })) },
+    {
+      name: 'Snareline',
+      measures: measures(note(2, { head: 'x' }) + note(2, { signs: '<fermata/>' })),
+    },
+    { name: 'Quads', measures: measures(note(2, { at: 'E5' }) + note(2, { at: 'A4' })) },
+  ]);
+}
+
+const option = (page, group, name) =>
+  page.getByRole('radiogroup', { name: group }).getByRole('radio', { name, exact: true });
+
+async function reopenLibrary(page) {
+  await expect(page.getByRole('heading', { name: 'Check the parts' })).toBeHidden();
+  await page.goto('/');
+  await tab(page, 'Library').click();
+}
+
+async function replaceFromFile(page, file) {
+  await reopenLibrary(page);
+  await page.getByRole('button', { name: /^Options for/ }).click();
+  await page.getByRole('button', { name: 'Replace from file' }).click();
+  await chooseFile(page, file);
+}
+
+test.beforeEach(({ page }) => openAsGuest(page));
+
+test('a band score comes in as the user maps it, and its revision is mapped the same', async ({
+  page,
+}) => {
+  await openImport(page);
+  await chooseFile(page, bandScore(1));
+  await expect(option(page, 'Drum for Snareline', 'Snare')).toBeChecked();
+  await expect(option(page, 'Drum for Quads', 'Tenors')).toBeChecked();
+  await expect(page.getByRole('img', { name: 'Snareline notation, measure 1' })).toBeVisible();
+  await expect(page.getByText('1 other part is left out')).toBeVisible();
+  await expect(page.getByText('A fermata plays in time.')).toBeVisible();
+
+  await option(page, 'Drum for Quads', 'Skip').click();
+  await button(page, 'Check').click();
+  await page.getByRole('button', { name: 'X note in the 3rd space' }).click();
+  await option(page, 'Played as', 'Cue').click();
+  await button(page, 'Close').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Opener');
+  await button(page, 'Back').click();
+  await button(page, 'Stay').click();
+  await button(page, 'Add to library').click();
+
+  await replaceFromFile(page, bandScore(3));
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Opener');
+  await expect(option(page, 'Drum for Quads', 'Skip')).toBeChecked();
+  await button(page, 'What the notes mean').click();
+  await expect(page.getByText('Cue, not scored')).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Replace the music').click();
+  await reopenLibrary(page);
+  await expect(page.getByRole('button', { name: /^Opener/ })).toHaveCount(1);
+});
+
+test('a wrong file is refused with the reason, a long read can be canceled, and nothing is stored', async ({
+  page,
+}) => {
+  await openImport(page);
+  await chooseFile(page, {
+    name: 'opener.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.7'),
+  });
+  await expect(page.getByRole('heading', { name: "Couldn't read this file" })).toBeVisible();
+  await expect(page.getByText(/This is a PDF.*export it as MusicXML/)).toBeVisible();
+
+  // With its timers stopped, the read waits at its first pause, however fast the machine is.
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    const held = [];
+    window.setTimeout = (job, ms, ...rest) =>
+      ms === undefined ? held.push(job) : setTimeout(job, ms, ...rest);
+    window.resumeTimers = () => {
+      window.setTimeout = setTimeout;
+      held.forEach((job) => job());
+    };
+  });
+  await chooseFile(page, showFile(200));
+  await expect(page.getByRole('progressbar', { name: 'Reading the score' })).toBeVisible();
+  await button(page, 'Cancel').click();
+  await page.evaluate(() => window.resumeTimers());
+  await expect(button(page, 'Choose a file')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByText('No music yet')).toBeVisible();
+});
