@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Disk } from './diskType';
 
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 1;
 const SPARE = '.spare';
 
 const envelopeSchema = z.object({ format: z.int(), value: z.unknown() });

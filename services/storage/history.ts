@@ -68,13 +68,47 @@ function lastOfEachPiece(reps: Rep[]): Rep[] {
     .slice(0, RECENT_PIECES);
 }
 
+export async function markSynced(
+  change: Change,
+  { id, pieceId }: Rep,
+  page: number,
+): Promise<void> {
+  const reps = await change.read(pageSlot(pieceId, page));
+  change.write(
+    pageSlot(pieceId, page),
+    reps.map((rep) => (rep.id === id ? { ...rep, synced: true } : rep)),
+  );
+}
+
+async function pageCountOf(reader: Reader, pieceId: string): Promise<number> {
+  return Math.ceil((await reader.read(headSlot(pieceId))).repCount / REPS_PER_PAGE);
+}
+
+/** The reps that no history holds yet. */
+export async function unknownReps(reader: Reader, reps: Rep[]): Promise<Rep[]> {
+  let unknown = reps;
+  for (const pieceId of new Set(reps.map((rep) => rep.pieceId))) {
+    // From the end, where a rep that is known nearly always is.
+    let page = await pageCountOf(reader, pieceId);
+    while (page-- > 0 && unknown.some((rep) => rep.pieceId === pieceId)) {
+      const ids = new Set((await reader.read(pageSlot(pieceId, page))).map(({ id }) => id));
+      unknown = unknown.filter(({ id }) => !ids.has(id));
+    }
+  }
+  return unknown;
+}
+
 /** Oldest first. */
 export async function readHistory(reader: Reader, pieceId: string): Promise<Rep[]> {
-  const { repCount } = await reader.read(headSlot(pieceId));
   const pages = await Promise.all(
-    Array.from({ length: Math.ceil(repCount / REPS_PER_PAGE) }, (_, page) =>
+    Array.from({ length: await pageCountOf(reader, pieceId) }, (_, page) =>
       reader.read(pageSlot(pieceId, page)),
     ),
   );
   return pages.flat().sort((a, b) => a.playedAt - b.playedAt);
+}
+
+export async function readEveryRep(reader: Reader): Promise<Rep[]> {
+  const pieceIds = Object.keys(await reader.read(BESTS_BY_PIECE));
+  return (await Promise.all(pieceIds.map((pieceId) => readHistory(reader, pieceId)))).flat();
 }

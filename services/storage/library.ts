@@ -26,6 +26,8 @@ const entrySchema = z.object({
   revision: z.string(),
   /** The server's revision that this device last held; null before the first upload. */
   serverRevision: z.string().nullable(),
+  /** Revisions sent since then, which may have arrived though no reply came. */
+  triedRevisions: z.array(z.string()),
   /** A change of sharing, or a delete, that the server has yet to confirm. */
   unsentSharing: z.object({ wasShared: z.boolean() }).nullable(),
 });
@@ -77,6 +79,7 @@ export function newEntry(
     summary: summarize({ ...music, ...identity, ...PRIVATE, updatedAt: Date.now() }),
     revision: identity.id,
     serverRevision: null,
+    triedRevisions: [],
     unsentSharing: null,
   };
 }
@@ -89,4 +92,16 @@ export function withMusic(entry: LibraryEntry, music: Music, revision: string): 
 export function withSharing(entry: LibraryEntry, sharing: Sharing): LibraryEntry {
   const wasShared = entry.unsentSharing?.wasShared || entry.summary.visibility !== 'private';
   return { ...entry, summary: { ...entry.summary, ...sharing }, unsentSharing: { wasShared } };
+}
+
+export function sharingOf({ visibility, lineId, deleted }: Sharing): Sharing {
+  return { visibility, lineId, deleted };
+}
+
+export function hasUnsentMusic({ revision, serverRevision, summary }: LibraryEntry): boolean {
+  return revision !== serverRevision && !summary.deleted;
+}
+
+export function isUnsent(entry: LibraryEntry): boolean {
+  return hasUnsentMusic(entry) || entry.unsentSharing !== null;
 }

@@ -7,11 +7,18 @@ import type { Change, Slot } from './folder';
 const savedSchema = profileSchema.extend({ displayName: z.string() });
 const editsSchema = profileSchema.partial();
 
-/** `edits` lie over `saved` until the server has them, so two devices change only what each set. */
-export const PROFILE: Slot<{ saved: Profile; edits: Partial<Profile> }> = {
+interface StoredProfile {
+  saved: Profile;
+  /** They lie over `saved` until the server has them, so each device changes only what it set. */
+  edits: Partial<Profile>;
+  /** Until the server has been asked, an empty name doesn't mean a new player. */
+  isFetched: boolean;
+}
+
+export const PROFILE: Slot<StoredProfile> = {
   key: 'profile',
   label: 'your profile',
-  schema: z.object({ saved: savedSchema, edits: editsSchema }),
+  schema: z.object({ saved: savedSchema, edits: editsSchema, isFetched: z.boolean() }),
   empty: {
     saved: {
       displayName: '',
@@ -21,11 +28,12 @@ export const PROFILE: Slot<{ saved: Profile; edits: Partial<Profile> }> = {
       latencyMs: null,
     },
     edits: {},
+    isFetched: false,
   },
   hasSpare: true,
 };
 
 export async function editProfile(change: Change, fields: Partial<Profile>): Promise<void> {
-  const { saved, edits } = await change.read(PROFILE);
-  change.write(PROFILE, { saved, edits: { ...edits, ...editsSchema.parse(fields) } });
+  const stored = await change.read(PROFILE);
+  change.write(PROFILE, { ...stored, edits: { ...stored.edits, ...editsSchema.parse(fields) } });
 }
