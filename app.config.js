@@ -1,5 +1,28 @@
 const MICROPHONE_REASON = 'Tapoff listens to your drum to score the timing of each stroke.';
 
+const AUTH_DOMAIN = process.env.EXPO_PUBLIC_FIREBASE_AUTH_DOMAIN;
+const GOOGLE_IOS_CLIENT_ID = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+
+/** Emailed sign-in links open the app. */
+const SIGN_IN_LINKS = AUTH_DOMAIN && {
+  ios: { associatedDomains: [`applinks:${AUTH_DOMAIN}`] },
+  android: {
+    intentFilters: [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host: AUTH_DOMAIN, pathPrefix: '/__/auth/links' }],
+      },
+    ],
+  },
+};
+
+const GOOGLE_SIGN_IN = GOOGLE_IOS_CLIENT_ID && [
+  '@react-native-google-signin/google-signin',
+  { iosUrlScheme: GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.') },
+];
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Tapoff',
@@ -8,10 +31,18 @@ module.exports = {
   version: require('./package.json').version,
   orientation: 'default',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.tapoff', supportsTablet: true },
-  android: { package: 'app.tapoff' },
+  ios: {
+    bundleIdentifier: 'app.tapoff',
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    ...SIGN_IN_LINKS?.ios,
+  },
+  android: { package: 'app.tapoff', ...SIGN_IN_LINKS?.android },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
+    'expo-apple-authentication',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ...(GOOGLE_SIGN_IN ? [GOOGLE_SIGN_IN] : []),
     ['expo-audio', { microphonePermission: MICROPHONE_REASON, enableBackgroundPlayback: false }],
     [
       'react-native-audio-api',

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { bookPiece, isBookId } from '@/core/book/book';
 import { musicSchema } from '@/core/music/schema';
 import type { Music, Piece, PieceSummary, Visibility } from '@/core/music/types';
+import { fetchAgain } from '@/services/storage/cursors';
 import type { Change } from '@/services/storage/folder';
 import {
   findEntry,
@@ -19,6 +20,7 @@ import {
 } from '@/services/storage/library';
 import { currentFolder, watch } from './folders';
 import { useSession } from './session';
+import { syncNow } from './sync';
 
 interface Library {
   /** The player's own pieces and their lines', the last changed first. */
@@ -34,6 +36,7 @@ interface LoadedPiece {
 }
 
 const GONE = 'This piece is no longer in your library.';
+const DAMAGED = "This device's copy of the piece is damaged.";
 const LOADING: LoadedPiece = { piece: null, error: null };
 
 export const useLibrary = create<Library>(() => ({ pieces: [], stillSharedIds: [] }));
@@ -57,8 +60,11 @@ export async function loadPiece(id: string): Promise<Piece> {
   const entry = await findEntry(folder, id);
   if (!entry || entry.summary.deleted) throw new Error(GONE);
   const music = await readMusic(folder, entry);
-  if (!music) throw new Error("This device's copy of the piece is damaged.");
-  return { ...entry.summary, ...music };
+  if (music) return { ...entry.summary, ...music };
+  if (entry.serverRevision === null) throw new Error(DAMAGED);
+  await folder.change((change) => fetchAgain(change, id));
+  void syncNow();
+  throw new Error(`${DAMAGED} Tapoff gets it back from your account when you're online.`);
 }
 
 /** Loads a piece, and again whenever its music changes or it leaves the library. */

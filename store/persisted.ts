@@ -1,7 +1,11 @@
 import type { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import type { Slot } from '@/services/storage/folder';
 import { currentFolder, type Scope, watch } from './folders';
 import { showError } from './messages';
+
+/** The records behind the stores of account scope, which move with a guest. */
+export const accountSettings: Slot<unknown>[] = [];
 
 interface Options<State> {
   name: string;
@@ -23,6 +27,7 @@ export function persistedStore<State extends object>({
   let isLoading = false;
   let savesUnderWay = 0;
 
+  if (scope === 'account') accountSettings.push(slot);
   watch(scope, slot, (stored) => {
     if (savesUnderWay > 0) return;
     isLoading = true;

@@ -8,7 +8,7 @@ import {
 import { type WeekStart, weekStartOf } from '@/core/progress/weeks';
 import { type LevelProgress, levelProgress } from '@/core/progress/xp';
 import { TOTALS, type Totals } from '@/services/storage/progress';
-import { watch } from './folders';
+import { currentFolder, watch } from './folders';
 
 interface Progress extends LevelProgress {
   xpTotal: number;
@@ -29,3 +29,9 @@ function progressNow({ xpTotal, byChallenge }: Totals): Progress {
 export const useProgress = create<Progress>(() => progressNow(TOTALS.empty));
 
 watch('account', TOTALS, (totals) => useProgress.setState(progressNow(totals)));
+
+/** Moves on to the new challenges once the week has ended. */
+export async function refreshWeek(): Promise<void> {
+  if (useProgress.getState().weekStart === weekStartOf(Date.now())) return;
+  useProgress.setState(progressNow(await currentFolder().read(TOTALS)));
+}

@@ -4,7 +4,7 @@ import type { BestTempo } from '@/core/progress/bests';
 import type { PlayedRep, Rep } from '@/core/progress/rep';
 import { repSchema } from '@/core/progress/repSchema';
 import { BESTS_BY_PIECE, readHistory, RECENT_REPS } from '@/services/storage/history';
-import { recordRep } from '@/services/storage/outbox';
+import { enqueue, recordRep } from '@/services/storage/outbox';
 import { currentFolder, watch } from './folders';
 import { useSession } from './session';
 
@@ -30,7 +30,10 @@ export async function saveRep(played: PlayedRep): Promise<Rep> {
     playedAt: Date.now(),
     synced: false,
   });
-  await currentFolder().change((change) => recordRep(change, rep, { send: !isGuest }));
+  await currentFolder().change(async (change) => {
+    const recorded = await recordRep(change, rep);
+    if (!isGuest) await enqueue(change, recorded);
+  });
   return rep;
 }
 

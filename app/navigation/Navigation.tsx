@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTheme } from 'react-native-paper';
 import type { Theme } from '@/theme/paperTheme';
 import { AboutScreen } from '../features/about/AboutScreen';
+import { SignInScreen } from '../features/account/SignInScreen';
 import { BookScreen } from '../features/book/BookScreen';
 import { PreviewScreen } from '../features/browse/PreviewScreen';
 import { CalibrationScreen } from '../features/calibration/CalibrationScreen';
@@ -49,6 +50,7 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Line" component={LineScreen} />
         <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -30,6 +30,7 @@ export type StackRoutes = {
   Line: { lineId: string };
   Leaderboard: undefined;
   About: undefined;
+  SignIn: { why: string } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

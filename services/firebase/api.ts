@@ -1,2 +1,4 @@
 // Everything that imports the Firebase SDK is exported here, and reached through `loadFirebase`.
-export { auth } from './client';
+export { auth, firestore } from './client';
+export { sendSignInLink, signInWith, signInWithCode } from './auth/account';
+export { fetchChanges, sendChanges } from './sync/sync';

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Field } from '@/components/ui/Field';
+import { Segmented } from '@/components/ui/Segmented';
+import { Select } from '@/components/ui/Select';
+import { STATE_CODES, STATE_NAMES } from '@/core/cloud/states';
+import type { Profile } from '@/core/cloud/users';
+import { DRUM_NAMES } from '@/core/music/kit';
+import { DRUMS } from '@/core/music/types';
+
+const NO_STATE = 'none';
+const DRUM_CHOICES = DRUMS.map((drum) => ({ value: drum, label: DRUM_NAMES[drum] }));
+const STATE_CHOICES = [
+  { value: NO_STATE, label: 'No state' } as const,
+  ...STATE_CODES.map((state) => ({ value: state, label: STATE_NAMES[state] })),
+];
+
+interface Props<Name extends keyof Profile> {
+  value: Profile[Name];
+  onChange: (value: Profile[Name]) => void;
+}
+
+export function DrumField(props: Props<'primaryDrum'>): ReactElement {
+  return (
+    <Field label="Your drum">
+      <Segmented label="Your drum" choices={DRUM_CHOICES} {...props} />
+    </Field>
+  );
+}
+
+export function StateField({ value, onChange }: Props<'state'>): ReactElement {
+  return (
+    <Select
+      label="Your state"
+      choices={STATE_CHOICES}
+      value={value ?? NO_STATE}
+      onChange={(state) => onChange(state === NO_STATE ? null : state)}
+    />
+  );
+}
