@@ -56,7 +56,7 @@ export const SUSPECTS: Suspect[] = [
   {
     kind: 'diddle',
     share: ({ diddle }) => Number(diddle === 'second'),
-    bar: USUAL_BAR,
+    bar: CAUTIOUS_BAR,
     text: diddleSpacing,
     othersText: (ms) => diddleSpacing(-ms),
   },
