@@ -62,7 +62,9 @@ export function runTake(session: AudioSession, request: TakeRequest, latency: Ta
       },
       onEnded: stop,
     }),
-    watchForStall(sampler.clockSeconds, () => interruptAudioSession('interrupted')),
+    watchForStall(sampler.clockSeconds, () =>
+      interruptAudioSession('interrupted', sampler.clockSeconds()),
+    ),
   ];
   if (scored)
     cleanUps.push(

@@ -4,7 +4,7 @@ import { optionError, readRepOptions } from '../repOptions';
 import { loadSampleBank } from '../sampleBank';
 import { writeWav } from '../wav';
 
-const MAX_MINUTES = 60;
+const MAX_MINUTES = 20;
 
 /** `play PIECE REP --out FILE.wav` writes what the app plays. */
 export async function run(args: string[]): Promise<void> {
