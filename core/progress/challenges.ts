@@ -2,7 +2,7 @@ import { isClean, type RepQuality } from './clean';
 import type { Rep } from './rep';
 import { weekNumber, type WeekStart } from './weeks';
 
-export const CHALLENGE_KINDS = ['repCount', 'minScore', 'minTempo'] as const;
+const CHALLENGE_KINDS = ['repCount', 'minScore', 'minTempo'] as const;
 export type ChallengeKind = (typeof CHALLENGE_KINDS)[number];
 
 export interface Challenge {

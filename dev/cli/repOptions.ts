@@ -7,6 +7,7 @@ import { buildTimeline } from '../../core/timeline/timeline';
 import type { Loop, Timeline } from '../../core/timeline/types';
 import { readPiece } from './readPiece';
 
+const MAX_PASSES = 10_000;
 const REP_OPTIONS = ['drum', 'tempo', 'loop', 'passes', 'backing', 'route'];
 const ROUTES = ['headphones', 'speaker'] as const;
 
@@ -49,8 +50,8 @@ function loopOption(text: string): Loop {
 
 function passesOption(text: string): number {
   const passes = Number(text);
-  if (Number.isSafeInteger(passes) && passes >= 1) return passes;
-  throw optionError('passes', text, 'a whole number from 1');
+  if (Number.isInteger(passes) && passes >= 1 && passes <= MAX_PASSES) return passes;
+  throw optionError('passes', text, `a whole number from 1 to ${MAX_PASSES}`);
 }
 
 /** Reads `PIECE --drum D --tempo N ...`. `ownOptions` names the command's other options. */

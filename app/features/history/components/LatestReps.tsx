@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -8,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { MeasureLabel } from '@/core/music/measureLabels';
 import { isClean } from '@/core/progress/clean';
 import type { Rep } from '@/core/progress/rep';
-import { loopName } from '../words';
+import { dayText, loopName } from '../words';
 
 interface Props {
   reps: Rep[];
@@ -18,7 +17,7 @@ interface Props {
 const SHOWN = 10;
 
 function whenPlayed({ playedAt }: Rep): string {
-  return format(playedAt, isThisYear(playedAt) ? 'MMM d, p' : 'PP');
+  return `${dayText(playedAt)}, ${format(playedAt, 'p')}`;
 }
 
 export function LatestReps({ reps, labels }: Props): ReactElement {

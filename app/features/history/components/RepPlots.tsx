@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { highlights } from '@/core/progress/history';
 import type { Rep } from '@/core/progress/rep';
 import { space } from '@/theme';
-import { repCountText } from '../words';
+import { dayText, repCountText } from '../words';
 import { MARK_RADIUS, RepMark } from './RepMark';
 import { RepPlot } from './RepPlot';
 
@@ -19,14 +19,13 @@ const SCOPES = [
 ];
 
 export function RepPlots({ reps }: { reps: Rep[] }): ReactElement {
-  const hasWhole = reps.some((rep) => rep.wholePiece);
-  const hasLoops = reps.some((rep) => !rep.wholePiece);
-  const [wholePiece, setWholePiece] = useState(hasWhole);
-  const inScope = reps.filter((rep) => rep.wholePiece === wholePiece);
+  const [wholePiece, setWholePiece] = useState(true);
+  const hasBothScopes = reps.some((rep) => rep.wholePiece !== reps[0].wholePiece);
+  const inScope = hasBothScopes ? reps.filter((rep) => rep.wholePiece === wholePiece) : reps;
   const plotted = highlights(inScope, MAX_MARKS);
   return (
     <Card title="Rep by rep">
-      {hasWhole && hasLoops && (
+      {hasBothScopes && (
         <Segmented
           label="Reps to plot"
           choices={SCOPES}
@@ -40,11 +39,10 @@ export function RepPlots({ reps }: { reps: Rep[] }): ReactElement {
         <LegendEntry clean label="Clean" />
         <LegendEntry clean={false} label="Not clean" />
       </View>
-      {inScope.length > plotted.length && (
-        <Text variant="bodySmall" tone="textMuted" centered>
-          Each mark is the best of a stretch of your {repCountText(inScope.length)}.
-        </Text>
-      )}
+      <Text variant="bodySmall" tone="textMuted" centered>
+        {repCountText(inScope.length)} since {dayText(inScope[0].playedAt)}.
+        {inScope.length > plotted.length && ' Each mark is the best of its stretch.'}
+      </Text>
     </Card>
   );
 }

@@ -23,9 +23,8 @@ export function Summary({ title, seatName, reps, best }: Props): ReactElement {
           <Text role="heading" variant="titleLarge">
             {title}
           </Text>
-          <Text tone="textMuted">
-            {seatName} · {repCountText(reps.length)}
-          </Text>
+          <Text tone="textMuted">{seatName}</Text>
+          <Text tone="textMuted">{repCountText(reps.length)}</Text>
         </View>
         {best !== null && (
           <View
