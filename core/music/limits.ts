@@ -3,6 +3,7 @@ export const MAX_MEASURES = 2000;
 export const MAX_EVENTS_IN_MEASURE = 256;
 export const MAX_PARTS = 24;
 export const MAX_PARTS_IN_FILE = 200;
+export const MAX_NOTES_IN_FILE = 500_000;
 export const MAX_SOUNDS_IN_PART = 500;
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_TEXT_LENGTH = 120;

@@ -1,4 +1,9 @@
-import { MAX_EVENTS_IN_MEASURE, MAX_FILE_BYTES, MAX_MEASURES } from '../music/limits';
+import {
+  MAX_EVENTS_IN_MEASURE,
+  MAX_FILE_BYTES,
+  MAX_MEASURES,
+  MAX_NOTES_IN_FILE,
+} from '../music/limits';
 
 export const EXPORT_ADVICE =
   'Open the score in its notation program, export it as MusicXML (.musicxml or .mxl), and pick that file.';
@@ -20,6 +25,13 @@ export class ImportError extends Error {
 export function checkFileSize(byteCount: number): void {
   if (byteCount <= MAX_FILE_BYTES) return;
   const reason = `The score is larger than the limit of ${MAX_FILE_BYTES / 2 ** 20} MB.`;
+  throw new ImportError(reason, BATTERY_ONLY_ADVICE);
+}
+
+/** Repeats can make a small file into more notes than a phone can hold. */
+export function checkNoteCount(count: number): void {
+  if (count <= MAX_NOTES_IN_FILE) return;
+  const reason = `With its repeats played out, the score has more than the limit of ${MAX_NOTES_IN_FILE} notes.`;
   throw new ImportError(reason, BATTERY_ONLY_ADVICE);
 }
 

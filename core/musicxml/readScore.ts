@@ -1,13 +1,15 @@
+import { sum } from '../statistics';
 import { type MeasureSlice, outlineOf } from './file/outline';
 import { createPace, type Pace, type ReadOptions, stage } from './file/pace';
 import { readInSlices } from './file/slices';
 import { unpack } from './file/unpack';
 import { parseSlice } from './file/xml';
 import { framesOf } from './form/frames';
+import { fillRepeatedMeasures } from './form/measureRepeats';
 import { playOrder } from './form/playOrder';
 import { addRoadSigns, type RoadSigns } from './form/roadSigns';
 import { unfoldWithTempos } from './form/tempos';
-import { EXPORT_AGAIN_ADVICE, ImportError } from './importError';
+import { checkNoteCount, EXPORT_AGAIN_ADVICE, ImportError } from './importError';
 import { suggestDrum } from './kit/battery';
 import type { Notice, ReadPart, ReadScore } from './types';
 import { voiceOf } from './voice/partVoice';
@@ -63,6 +65,7 @@ async function readPart(
     pace,
     (measure, index) => reader.readMeasure(measure, index, index === slices.length - 1),
   );
+  fillRepeatedMeasures(measures);
   const { id: sourceId, name, instruments } = heading;
   const { isPercussion } = soundList;
   const sounds = soundList.highestFirst();
@@ -70,6 +73,10 @@ async function readPart(
   const played = kitNames.length === 1 ? kitNames : sounds.map((sound) => sound.name);
   const suggestedDrum = suggestDrum(name, played, isPercussion);
   return { about: { sourceId, name, suggestedDrum, isPercussion, kitNames, sounds }, measures };
+}
+
+function noteCount(measure: WrittenMeasure | undefined): number {
+  return measure ? measure.notes.length + measure.rests.length : 0;
 }
 
 /** Reads every part of a MusicXML file. Rejects with an `ImportError` when it can't be used. */
@@ -99,6 +106,7 @@ export async function readScore(
   const batteryFirst = [...written]
     .sort((a, b) => Number(!a.about.suggestedDrum) - Number(!b.about.suggestedDrum))
     .map(({ measures }) => measures);
+  checkNoteCount(sum(batteryFirst.flatMap((part) => order.map((index) => noteCount(part[index])))));
   const frames = framesOf(batteryFirst, road.length, notices);
   const parts = await mapPaced(
     written,

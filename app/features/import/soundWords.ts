@@ -1,4 +1,5 @@
 import type { Drum, SoundMeaning, StrokeKind } from '@/core/music/types';
+import { MAIN_TENORS } from '@/core/musicxml/kit/drumNumbers';
 import type { Sound } from '@/core/musicxml/types';
 
 export const STROKE_NAMES: Record<StrokeKind, string> = {
@@ -10,7 +11,6 @@ export const STROKE_NAMES: Record<StrokeKind, string> = {
   cue: 'Cue',
 };
 
-const MAIN_TENORS = 4;
 /** From the bottom line up. */
 const PLACES = [
   ...[

@@ -1,7 +1,12 @@
 // The XML parser can't pause, and takes seconds over a large score. So one quick pass finds where
 // each measure lies, to be parsed in slices later, and refuses a broken or oversized file at once.
 
-import { MAX_EVENTS_IN_MEASURE, MAX_MEASURES, MAX_PARTS_IN_FILE } from '../../music/limits';
+import {
+  MAX_BASS_DRUMS,
+  MAX_EVENTS_IN_MEASURE,
+  MAX_MEASURES,
+  MAX_PARTS_IN_FILE,
+} from '../../music/limits';
 import {
   BATTERY_ONLY_ADVICE,
   crowdedMeasure,
@@ -29,6 +34,7 @@ export interface Outline {
 }
 
 const MAX_SLICE_MB = 3;
+const MAX_HEADS_IN_MEASURE = MAX_EVENTS_IN_MEASURE * MAX_BASS_DRUMS;
 const HEADER_ELEMENTS = new Set(['work', 'movement-title', 'credit', 'part-list']);
 const SIGN_ELEMENTS = new Set(['barline', 'direction', 'sound']);
 const SIGN_HINT = /repeat|ending|segno|coda|capo|fine|\bD\W*[CS]\b|\d\s*(x|times)|\bx\s*\d/i;
@@ -43,6 +49,7 @@ export async function outlineOf(text: string, pace: Pace): Promise<Outline> {
   const partsByTag = new Map<string, MeasureSlice[]>();
   let signsXml = '';
   let eventsInVoice = 0;
+  let heads = 0;
 
   const openingTag = ({ start, contentStart }: Extent): string =>
     text.slice(start, contentStart).replace(/\/>$/, '>');
@@ -70,12 +77,14 @@ export async function outlineOf(text: string, pace: Pace): Promise<Outline> {
     if (count > MAX_MEASURES) throw tooManyMeasures();
     signsXml = '';
     eventsInVoice = 0;
+    heads = 0;
   }
 
   function countEvent({ name }: Extent, ancestors: readonly Extent[]): void {
     if (name === 'backup') eventsInVoice = 0;
     else if (name === 'chord' || name === 'grace') eventsInVoice--;
-    else if (name === 'note' && ++eventsInVoice > MAX_EVENTS_IN_MEASURE) {
+    else if (name === 'note') {
+      if (++eventsInVoice <= MAX_EVENTS_IN_MEASURE && ++heads <= MAX_HEADS_IN_MEASURE) return;
       const [, outer, inner] = ancestors;
       throw crowdedMeasure(attributeOf(outer.name === 'measure' ? outer : inner, 'number'));
     }

@@ -92,5 +92,10 @@ export function playOrder(road: RoadSigns[], notices: Notice[]): number[] {
     else if (order.push(index) > MAX_MEASURES) throw tooManyMeasures();
     else index = indexAfter(index);
   }
+  const played = new Set(order);
+  for (const index of road.keys()) {
+    if (!played.has(index))
+      notices.push({ index, text: 'No repeat or jump leads here, so the music was left out.' });
+  }
   return order;
 }

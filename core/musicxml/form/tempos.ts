@@ -100,8 +100,12 @@ export function unfoldWithTempos(
   const firstBpm = tidyBpm(firstMark?.quarterBpm ?? DEFAULT_TEMPO * unit);
   const writtenTempo = Math.round(firstBpm / unit);
   const defaultTempo = clampTempo(writtenTempo);
-  if (!firstMark) {
-    notices.push({ index: 0, text: `The file gives no tempo, so it starts at ${defaultTempo}.` });
+  // After a pickup, the opening tempo may be over the second measure.
+  if (!firstMark || !signs.slice(0, 2).flat().includes(firstMark)) {
+    notices.push({
+      index: 0,
+      text: `The file gives no opening tempo, so it starts at ${defaultTempo}.`,
+    });
   } else if (defaultTempo !== writtenTempo) {
     notices.push({
       index: 0,

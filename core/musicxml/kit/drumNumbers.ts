@@ -1,15 +1,14 @@
 import { MAX_BASS_DRUMS } from '../../music/limits';
-import type { Drum } from '../../music/types';
 import { median } from '../../statistics';
 import type { Sound } from '../types';
 
-/** Drum numbers by staff height. Null is a bass unison, or the snare. */
+/** Drum numbers by staff height. Null is a bass unison. */
 export type Layout = Map<number, number | null>;
 
 /** The usual heights of drums 1, 2, 3 and so on. */
 const USUAL_TENORS = [3, 1, -1, -3, 5, 6];
 const USUAL_BASSES = [5, 3, 1, -1, -3];
-const MAIN_TENORS = 4;
+export const MAIN_TENORS = 4;
 const MIDDLE_LINE = 0;
 /** General MIDI's drum set has a "Bass Drum 1" and a "Bass Drum 2", and is no bass line. */
 const SMALLEST_NAMED_LINE = 3;
@@ -69,8 +68,7 @@ function bassLayout(heights: number[]): Layout {
 }
 
 /** Where a part writes its drums, from the sounds that strike one, highest first. */
-export function guessLayout(drum: Drum, sounds: Sound[], kitNames: string[]): Layout {
-  if (drum === 'snare') return new Map();
+export function guessLayout(drum: 'tenors' | 'bass', sounds: Sound[], kitNames: string[]): Layout {
   const heights = [...new Set(sounds.map(({ height }) => height))];
   if (drum === 'tenors') return tenorLayout(heights);
   const count = namedBassCount(kitNames);

@@ -23,7 +23,7 @@ function setSticking(event: MusicEvent, letters: string): void {
 function addAttack(read: ReadEvent, notes: WrittenNote[], notices: string[]): void {
   const { event } = read;
   for (const { marks } of notes) Object.assign(event, marks.articulation);
-  const letters = notes.find(({ marks }) => marks.sticking)?.marks.sticking ?? '';
+  const letters = [...new Set(notes.map(({ marks }) => marks.sticking))].join('');
   const written = notes.find(({ graces }) => graces.length > 0)?.graces;
   if (!written) return setSticking(event, letters);
 

@@ -41,4 +41,7 @@ export function placeStaffMarks(written: WrittenMeasure[], measures: ReadEvent[]
     }
     waiting = marks.slice(next).map((mark) => ({ ...mark, beat: 0 }));
   });
+  if (!waiting.every(endsHairpin)) {
+    written[written.length - 1].notices.push('A mark after the last note was left out.');
+  }
 }

@@ -14,8 +14,8 @@ function unrounded(quarters: number): number {
 
 /** The place in a measure, kept both as the file counts it and as it is meant. */
 export class Cursor {
-  /** Of a quarter note. */
-  divisions = 1;
+  /** Of a quarter note. Where the file hasn't said yet, its first note tells. */
+  divisions?: number;
   /** The exact position, in quarter notes. */
   beat = 0;
   private counted = 0;
@@ -29,7 +29,8 @@ export class Cursor {
 
   /** Passes a note. Its printed length wins where the file's duration is that length rounded. */
   pass(duration: number, printedQuarters: number): void {
-    const quarters = exact(duration / this.divisions);
+    this.divisions ??= (printedQuarters && duration / printedQuarters) || 1;
+    const quarters = exact(this.inQuarters(duration)) || printedQuarters;
     const error = exact(Math.abs(printedQuarters - quarters));
     const isAsPrinted = printedQuarters > 0 && error < Math.max(1 / this.divisions, ROUNDING);
     this.beat = exact(this.beat + (isAsPrinted ? printedQuarters : unrounded(quarters)));
@@ -39,11 +40,15 @@ export class Cursor {
 
   /** Moves forward or, by a negative duration, back for another voice. */
   move(duration: number): void {
-    this.counted = Math.max(0, exact(this.counted + duration / this.divisions));
+    this.counted = Math.max(0, exact(this.counted + this.inQuarters(duration)));
     this.beat = this.beatsByCount.get(this.counted) ?? unrounded(this.counted);
   }
 
   beatAt(offset: number): number {
-    return offset ? unrounded(Math.max(0, exact(this.beat + offset / this.divisions))) : this.beat;
+    return offset ? unrounded(Math.max(0, exact(this.beat + this.inQuarters(offset)))) : this.beat;
+  }
+
+  private inQuarters(duration: number): number {
+    return duration / (this.divisions ?? 1);
   }
 }

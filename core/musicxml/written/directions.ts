@@ -10,6 +10,11 @@ const TYPED_DYNAMIC = /^(p{1,4}|f{1,4}|m[pf]|s?f{1,2}p|[sr]f{1,2}z?|fz)$/;
 /** Read elsewhere, or only a line that extends some words. */
 const PASSED_OVER = new Set(['words', 'metronome', 'segno', 'coda', 'dashes', 'bracket']);
 
+/** Some exporters write one as boxed words, and a boxed B is no sticking. */
+function isRehearsalMark({ name, text, attributes: { enclosure = 'none' } }: XmlElement): boolean {
+  return name === 'rehearsal' || (enclosure !== 'none' && /^([A-Z]{1,2}|\d+)\d?$/.test(text));
+}
+
 function readSign(sign: XmlElement, beat: number, measure: WrittenMeasure): void {
   const {
     name,
@@ -17,7 +22,7 @@ function readSign(sign: XmlElement, beat: number, measure: WrittenMeasure): void
     attributes: { type },
   } = sign;
   if (name === 'dynamics') measure.staffMarks.push({ beat, dynamic: readDynamic(sign) });
-  else if (name === 'rehearsal') measure.rehearsal ||= tidy(text);
+  else if (isRehearsalMark(sign)) measure.rehearsal ||= tidy(text);
   else if (name === 'wedge') {
     if (type === 'continue') return;
     const hairpin = type === 'crescendo' || type === 'diminuendo' ? type : null;
@@ -40,7 +45,8 @@ export function readDirection(
   const sound = direction.name === 'sound' ? direction : child(direction, 'sound');
   if (child(child(sound, 'swing'), 'first')) measure.scoreNotices.push('Swing plays straight.');
 
-  const text = tidy(signs.map((sign) => (sign.name === 'words' ? sign.text : '')).join(' '));
+  const words = signs.filter((sign) => sign.name === 'words' && !isRehearsalMark(sign));
+  const text = tidy(words.map((each) => each.text).join(' '));
   const metronome = signs.find(({ name }) => name === 'metronome');
   // The mark on the player's paper comes before the tempo that the program plays back.
   const tempo =

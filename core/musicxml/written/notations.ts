@@ -1,7 +1,7 @@
 import { beamCount, noteValue } from '../../music/events';
 import { child, childrenNamed, textOf, type XmlElement } from '../file/xml';
 import { tidy } from '../text';
-import { isBuzzSign, stickingIn } from './sticking';
+import { isBuzzSign, SPARE_STICKING_NOTICE, stickingIn } from './sticking';
 import type { NoteMarks, WrittenMeasure } from './types';
 import { namedLength } from './values';
 
@@ -100,7 +100,7 @@ export function readMarks(
     const sticking = stickingIn(text);
     if (isBuzzSign(text)) marks.isBuzz = true;
     else if (!sticking) measure.staffMarks.push({ beat, text });
-    else if (marks.sticking) measure.notices.push('A second line of sticking was left out.');
+    else if (marks.sticking) measure.notices.push(SPARE_STICKING_NOTICE);
     else marks.sticking = sticking;
   }
   if (child(note, 'notehead')?.attributes.parentheses === 'yes') {

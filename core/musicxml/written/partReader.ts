@@ -1,64 +1,16 @@
-import { MAX_EVENTS_IN_MEASURE } from '../../music/limits';
 import { meterLength } from '../../music/meter';
 import { exact } from '../../music/quarters';
 import { child, childrenNamed, textOf, type XmlElement } from '../file/xml';
-import { badMeasure, crowdedMeasure } from '../importError';
-import { tidy } from '../text';
+import { badMeasure } from '../importError';
 import { Cursor } from './cursor';
 import { readDirection } from './directions';
+import { type Draft, finishDraft, startDraft } from './draft';
 import { COMMON_TIME, readMeter } from './meter';
 import { FERMATA_NOTICE, isTwoNoteTremolo, readMarks, signsOn } from './notations';
 import type { SoundList } from './soundList';
-import { attachWords, type NoteWord } from './sticking';
 import { readRatio, TupletTracker } from './tuplets';
-import type { Meter, Timed, WrittenGrace, WrittenMeasure } from './types';
+import type { Timed, WrittenGrace, WrittenMeasure } from './types';
 import { namedLength } from './values';
-
-/** A measure while it is being read. */
-interface Draft {
-  measure: WrittenMeasure;
-  words: NoteWord[];
-  tupletsByVoice: Map<string, TupletTracker>;
-  /** The time of the last note, which the rest of its chord shares. */
-  chord?: Timed;
-}
-
-function startDraft({ attributes }: XmlElement, index: number, meter: Meter): Draft {
-  const measure: WrittenMeasure = {
-    number: tidy(attributes.text ?? attributes.number ?? '') || String(index + 1),
-    isImplicit: attributes.implicit === 'yes',
-    meter,
-    length: 0,
-    notes: [],
-    rests: [],
-    beams: [],
-    staffMarks: [],
-    tempos: [],
-    notices: [],
-    scoreNotices: [],
-  };
-  return { measure, words: [], tupletsByVoice: new Map() };
-}
-
-/** A hidden note under a printed one only steers the notation program's playback. */
-function dropPlaybackNotes(measure: WrittenMeasure): void {
-  const printed = measure.notes.filter(({ sound }) => sound.head !== 'hidden');
-  const kept = measure.notes.filter(
-    ({ sound, start }) =>
-      sound.head !== 'hidden' || !printed.some((note) => note.start <= start && start < note.end),
-  );
-  if (kept.length < measure.notes.length) measure.notices.push('Hidden notes were left out.');
-  measure.notes = kept;
-}
-
-function finish({ measure, words }: Draft): WrittenMeasure {
-  const starts = new Set([...measure.notes, ...measure.rests].map(({ start }) => start));
-  if (starts.size > MAX_EVENTS_IN_MEASURE) throw crowdedMeasure(measure.number);
-  dropPlaybackNotes(measure);
-  measure.notes.sort((a, b) => a.start - b.start);
-  if (measure.notes.length > 0 && words.length > 0) attachWords(words, measure.notes);
-  return measure;
-}
 
 function durationOf(element: XmlElement, { number }: WrittenMeasure): number {
   const duration = Number(textOf(element, 'duration'));
@@ -82,7 +34,7 @@ export class PartReader {
     this.cursor.startMeasure();
     for (const each of element.children) this.readElement(each, draft);
     if (isLast) this.dropGraces(draft.measure);
-    return finish(draft);
+    return finishDraft(draft);
   }
 
   private readElement(element: XmlElement, draft: Draft): void {
@@ -94,6 +46,7 @@ export class PartReader {
           ? this.readGrace(element, measure)
           : this.readNote(element, draft);
       case 'backup':
+        this.dropGraces(measure);
         return cursor.move(-durationOf(element, measure));
       case 'forward':
         cursor.move(durationOf(element, measure));
@@ -179,7 +132,7 @@ export class PartReader {
     const ratio = readRatio(note);
     const value = namedLength(textOf(note, 'type'), childrenNamed(note, 'dot').length);
     const printed = ratio ? exact((value * ratio.normal) / ratio.actual) : value;
-    cursor.pass(durationOf(note, draft.measure) || printed * cursor.divisions, printed);
+    cursor.pass(durationOf(note, draft.measure), printed);
     const end = cursor.beat;
 
     const tuplets = draft.tupletsByVoice.get(voice) ?? new TupletTracker();

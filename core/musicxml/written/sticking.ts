@@ -1,10 +1,12 @@
-import type { WrittenNote } from './types';
+import type { WrittenMeasure } from './types';
 
 /** Sticking or a buzz's z, typed as staff text. */
 export interface NoteWord {
   beat: number;
   text: string;
 }
+
+export const SPARE_STICKING_NOTICE = 'Sticking with no note of its own was left out.';
 
 const STICKING = /^\(?[RLB][RLB\s().,/-]*$/i;
 
@@ -18,17 +20,28 @@ export function stickingIn(text: string): string {
 }
 
 /** Gives each word to the nearest note. Letters typed with spaces run on over the next notes. */
-export function attachWords(words: NoteWord[], notes: WrittenNote[]): void {
+export function attachWords(words: NoteWord[], { notes, notices }: WrittenMeasure): void {
   const onsets = notes.filter((note, i) => note.start !== notes[i - 1]?.start);
   for (const { beat, text } of words) {
+    if (onsets.length === 0) {
+      notices.push(SPARE_STICKING_NOTICE);
+      return;
+    }
     const distances = onsets.map(({ start }) => Math.abs(start - beat));
     const nearest = distances.indexOf(Math.min(...distances));
     const { marks, graces } = onsets[nearest];
-    const letters = text.split(' ').map(stickingIn).filter(Boolean);
-    const isOneStroke = marks.rollBeams === 0 && graces.length === 0;
     if (isBuzzSign(text)) marks.isBuzz = true;
-    else if (isOneStroke && nearest + letters.length <= onsets.length) {
-      letters.forEach((letter, i) => (onsets[nearest + i].marks.sticking ||= letter));
-    } else marks.sticking += letters.join('');
+    else if (marks.rollBeams > 0 || graces.length > 0) marks.sticking += stickingIn(text);
+    else {
+      text
+        .split(' ')
+        .map(stickingIn)
+        .filter(Boolean)
+        .forEach((letters, i) => {
+          const note = onsets[nearest + i];
+          if (note && !note.marks.sticking) note.marks.sticking = letters;
+          else notices.push(SPARE_STICKING_NOTICE);
+        });
+    }
   }
 }
