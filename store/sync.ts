@@ -59,7 +59,7 @@ function problemOf(error: Error): SyncProblem {
   return isOffline(error) ? { kind: 'offline' } : { kind: 'failed', detail: error.message };
 }
 
-async function run(): Promise<void> {
+async function run(isRetry: boolean): Promise<void> {
   nextRun = null;
   clearTimeout(retryTimer);
   const { userId, isGuest } = useSession.getState();
@@ -70,19 +70,20 @@ async function run(): Promise<void> {
   useSync.setState({ isSyncing: nextRun !== null, problem: isSamePlayer ? problem : null });
   if (!isSamePlayer) return;
 
-  if (problem?.kind === 'signedOut') {
+  // Not at first: a sign-in made in another tab takes a moment to reach this one.
+  if (problem?.kind === 'signedOut' && isRetry)
     notify('Your sign-in has ended. Sign in again from Profile to keep syncing.');
-  } else if (problem || fetchesDone < fetchesAsked) {
-    retryTimer = setTimeout(runSoon, retryMs);
+  if (problem || fetchesDone < fetchesAsked) {
+    retryTimer = setTimeout(() => runSoon(true), retryMs);
     retryMs = Math.min(2 * retryMs, LONGEST_RETRY_MS);
   } else {
     retryMs = FIRST_RETRY_MS;
   }
 }
 
-function runSoon(): Promise<void> {
+function runSoon(isRetry = false): Promise<void> {
   useSync.setState({ isSyncing: true });
-  nextRun ??= disk.inTurn('sync', run);
+  nextRun ??= disk.inTurn('sync', () => run(isRetry));
   return nextRun;
 }
 

@@ -2,11 +2,14 @@ import Storage from 'expo-sqlite/kv-store';
 import type { Disk } from './diskType';
 import { takeTurns } from './turns';
 
+const inTurn = takeTurns();
+
+// A batch runs on a connection of its own, and a call beside it could find the database locked.
 export const disk: Disk = {
-  get: (key) => Storage.getItem(key),
-  setAll: (entries) => Storage.multiSet(entries),
-  removeAll: (keys) => Storage.multiRemove(keys),
-  keys: () => Storage.getAllKeys(),
-  inTurn: takeTurns(),
+  get: (key) => inTurn('sqlite', () => Storage.getItem(key)),
+  setAll: (entries) => inTurn('sqlite', () => Storage.multiSet(entries)),
+  removeAll: (keys) => inTurn('sqlite', () => Storage.multiRemove(keys)),
+  keys: () => inTurn('sqlite', () => Storage.getAllKeys()),
+  inTurn,
   onOutsideWrite: () => undefined,
 };
