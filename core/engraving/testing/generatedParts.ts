@@ -60,7 +60,7 @@ function marksFor(kit) {
     drum: sometimes(drum, 4),
   });
   const shared = {
-    dynamic: sometimes(fc.constantFrom('p', 'mf', 'fff', 'sfz', 'fp', 'sub. p'), 5),
+    dynamic: sometimes(fc.constantFrom('p', 'mf', 'fff', 'sfz', 'fp', 'sub. p'), 5).map((dynamic) => dynamic ?? null),
     hairpin: sometimes(fc.constantFrom('crescendo', 'crescendo', 'diminuendo'), 2),
     hairpinStart: flag(6),
     text: sometimes(words, 12),
@@ -70,7 +70,7 @@ function marksFor(kit) {
     .record({
       ...shared,
       struck: fc.oneof(fc.tuple(drum), fc.array(drum, { maxLength: 4 })),
-      sticking: sometimes(fc.constantFrom('R', 'L'), 2),
+      sticking: fc.constantFrom(null, 'R', 'L'),
       stickingText: sometimes(fc.constantFrom('r', 'B', 'Rlr', 'RRLLRRLL'), 8),
       accent: fc.boolean(),
       marcato: flag(6),
