@@ -19,7 +19,7 @@ const SYMBOLS: [firstCodePoint: number, names: string][] = [
   [0xe0ba, 'noteheadTriangleUpDoubleWhole noteheadTriangleUpWhole noteheadTriangleUpHalf'],
   [0xe0be, 'noteheadTriangleUpBlack'],
   [0xe0f8, 'noteheadHeavyX'],
-  [0xe101, 'noteheadSlashHorizontalEnds noteheadSlashWhiteWhole noteheadSlashWhiteHalf'],
+  [0xe102, 'noteheadSlashWhiteWhole noteheadSlashWhiteHalf'],
   [0xe10a, 'noteheadSlashWhiteDoubleWhole'],
   [0xe1e7, 'augmentationDot'],
   [0xe22a, 'buzzRoll'],
@@ -42,6 +42,13 @@ const SYMBOLS: [firstCodePoint: number, names: string][] = [
   [0xeca7, 'metNote8thUp'],
   [0xeca9, 'metNote16thUp'],
 ];
+
+/** Bravura's slash is too thin to read on a phone, and too wide for a measure of fast unisons. */
+const UNISON_SLASH = {
+  box: [0, -250, 420, 250],
+  advance: 420,
+  outline: 'm0 250l160 0l260 -500l-160 0z',
+};
 
 const STICKING_LETTERS = 'RLBrlb';
 
@@ -87,6 +94,7 @@ async function main(): Promise<void> {
       ...SYMBOLS.flatMap(([first, names]) =>
         names.split(' ').map((name, i) => [name, extract(music, first + i)]),
       ),
+      ['unisonSlash', UNISON_SLASH],
       ...[...STICKING_LETTERS].map((letter) => [letter, extract(words, letter.charCodeAt(0))]),
     ]),
     letterWidths: Array.from({ length: LAST_MEASURED_LETTER + 1 }, (_, code) =>

@@ -1,9 +1,9 @@
 import { beamCount, noteValue, valueLength, writtenLength } from '../music/events';
 import { drumsStruck, isUnison, kitSize } from '../music/kit';
 import type { Measure, MusicEvent, Part } from '../music/types';
-import { clamp } from '../statistics';
 import { type GlyphName, glyphOf } from './glyphs';
 import { MIDDLE_LINE } from './metrics';
+import { HEAD_STYLES, RESTS, symbolFor } from './symbols';
 
 export interface Head {
   y: number;
@@ -52,70 +52,6 @@ export interface NoteLine {
   eventAt: (index: number) => MusicEvent | undefined;
 }
 
-interface HeadStyle {
-  /** From the double whole down. The last serves for all shorter values. */
-  symbols: GlyphName[];
-  /** Where a stem meets the head, from its centre. */
-  stemY: number;
-  unisonSize: number;
-}
-
-const HEAD_STYLES = {
-  plain: {
-    symbols: ['noteheadDoubleWhole', 'noteheadWhole', 'noteheadHalf', 'noteheadBlack'],
-    stemY: -0.17,
-    unisonSize: 1,
-  },
-  shot: {
-    symbols: ['noteheadXDoubleWhole', 'noteheadXWhole', 'noteheadXHalf', 'noteheadHeavyX'],
-    stemY: -0.42,
-    unisonSize: 1.4,
-  },
-  rim: {
-    symbols: [
-      'noteheadCircleXDoubleWhole',
-      'noteheadCircleXWhole',
-      'noteheadCircleXHalf',
-      'noteheadCircleX',
-    ],
-    stemY: 0,
-    unisonSize: 1.6,
-  },
-  stick: {
-    symbols: [
-      'noteheadTriangleUpDoubleWhole',
-      'noteheadTriangleUpWhole',
-      'noteheadTriangleUpHalf',
-      'noteheadTriangleUpBlack',
-    ],
-    stemY: 0.48,
-    unisonSize: 1.4,
-  },
-  slash: {
-    symbols: [
-      'noteheadSlashWhiteDoubleWhole',
-      'noteheadSlashWhiteWhole',
-      'noteheadSlashWhiteHalf',
-      'noteheadSlashHorizontalEnds',
-    ],
-    stemY: -0.95,
-    unisonSize: 0.9,
-  },
-} satisfies Record<string, HeadStyle>;
-
-const RESTS: GlyphName[] = [
-  'restDoubleWhole',
-  'restWhole',
-  'restHalf',
-  'restQuarter',
-  'rest8th',
-  'rest16th',
-  'rest32nd',
-  'rest64th',
-  'rest128th',
-  'rest256th',
-];
-
 const WHOLE = { base: 4, dots: 0 };
 const MAX_BEAMS = 6;
 const CUE_SIZE = 0.68;
@@ -128,10 +64,6 @@ export function drumY(drum: number, part: Part): number {
   if (part.drum === 'snare') return SNARE_Y;
   if (part.drum === 'tenors') return TENOR_YS[Math.min(drum, TENOR_YS.length) - 1];
   return TOP_BASS_Y + (drum - 1) * (kitSize(part) > MAX_BASSES_ON_SPACES ? 0.5 : 1);
-}
-
-function symbolFor(base: number, symbols: GlyphName[]): GlyphName {
-  return symbols[clamp(3 - Math.round(Math.log2(base)), 0, symbols.length - 1)];
 }
 
 function drumHeads(event: MusicEvent, part: Part): Head[] {

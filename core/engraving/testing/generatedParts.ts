@@ -60,7 +60,9 @@ function marksFor(kit) {
     drum: sometimes(drum, 4),
   });
   const shared = {
-    dynamic: sometimes(fc.constantFrom('p', 'mf', 'fff', 'sfz', 'fp', 'sub. p'), 5).map((dynamic) => dynamic ?? null),
+    dynamic: sometimes(fc.constantFrom('p', 'mf', 'fff', 'sfz', 'fp', 'sub. p'), 5).map(
+      (dynamic) => dynamic ?? null,
+    ),
     hairpin: sometimes(fc.constantFrom('crescendo', 'crescendo', 'diminuendo'), 2),
     hairpinStart: flag(6),
     text: sometimes(words, 12),
