@@ -1,4 +1,3 @@
-import type { MusicEvent } from '../../music/types';
 import { clamp } from '../../statistics';
 import type { NoteLine, PlacedNote } from '../notes';
 import type { Pen } from '../pen';

@@ -77,7 +77,7 @@ function marksFor(kit) {
       accent: fc.boolean(),
       marcato: flag(6),
       tenuto: flag(6),
-      rim: flag(6),
+      rim: flag(6).map(Boolean),
       click: sometimes(fc.constantFrom('rim', 'stick'), 8),
       graces: sometimes(fc.array(grace, { minLength: 1, maxLength: 3 }), 4),
       slashes: sometimes(fc.integer({ min: 1, max: 4 }), 3),
