@@ -9,3 +9,5 @@ export interface CloudDoc {
 export interface ServerTime {
   toMillis(): number;
 }
+
+export type WithId<Doc> = Doc & { id: string };

@@ -2,3 +2,13 @@
 export { auth, firestore } from './client';
 export { sendSignInLink, signInWith, signInWithCode } from './auth/account';
 export { fetchChanges, sendChanges } from './sync/sync';
+export {
+  blockAuthor,
+  listBlocks,
+  readSharedPiece,
+  reportPiece,
+  searchPublicPieces,
+  unblockAuthor,
+} from './browse';
+export { listStandings } from './leaderboard';
+export { callFunction, listLinePieces, listLines } from './lines';

@@ -1,0 +1,47 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { request } from '../../online/request';
+import { Unloaded } from '../../online/Unloaded';
+import { refreshBlocks, useBlocks } from '../hooks/useBlocks';
+
+export function BlockedSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const blocks = useBlocks();
+  const unblocking = useMutation({
+    mutationFn: (authorId: string) =>
+      request(({ unblockAuthor }, userId) => unblockAuthor(userId, authorId)),
+    onSettled: refreshBlocks,
+  });
+  return (
+    <Sheet title="Blocked authors" onClose={onClose}>
+      {blocks.isSuccess ? (
+        <>
+          <Text tone="textMuted">
+            {blocks.data.length > 0
+              ? "Their music doesn't show in Browse."
+              : "You haven't blocked anyone. To do so, open their piece and tap the flag."}
+          </Text>
+          {blocks.data.map(({ id, displayName }) => (
+            <Row
+              key={id}
+              title={displayName}
+              action={
+                <Button
+                  kind="secondary"
+                  label="Unblock"
+                  disabled={unblocking.isPending}
+                  onPress={() => unblocking.mutate(id)}
+                />
+              }
+            />
+          ))}
+        </>
+      ) : (
+        <Unloaded subject="the list" queries={[blocks]} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { WithId } from '@/core/cloud/format';
+import type { BlockDoc } from '@/core/cloud/users';
+import { queryClient } from '../../online/queryClient';
+import { useServerQuery } from '../../online/useServerQuery';
+
+const queryKey = ['blocks'];
+
+/** The authors whose public music the player has chosen not to see. */
+export function useBlocks(): UseQueryResult<WithId<BlockDoc>[]> {
+  return useServerQuery(queryKey, ({ listBlocks }, userId) => listBlocks(userId));
+}
+
+export function refreshBlocks(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey });
+}
