@@ -17,7 +17,7 @@ interface Place {
 
 /** The level that a mark leaves behind: piano after `fp`, and none after `sfz`. */
 function stepAfter(mark: string | null | undefined): number | null {
-  const level = /^mf$|^f{1,3}(?=f*$)|m?p{1,3}$/.exec(mark ?? '');
+  const level = mark ? /^mf$|^f{1,3}(?=f*$)|m?p{1,3}$/.exec(mark) : null;
   return level && STEPS.indexOf(level[0]);
 }
 

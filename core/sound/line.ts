@@ -12,19 +12,13 @@ import { amplified, type Sound } from './samples';
 function mixedStroke({ setup }: Timeline, mix: Mix, part: Part, stroke: Stroke): Sound[] {
   const { partId, bassDrum } = setup;
   const drums = drumsStruck(stroke.event, part);
-  const isOwn = (drum: number): boolean =>
-    part.id === partId && (bassDrum === null || drum === bassDrum);
+  const own = part.id === partId ? drums.filter((drum) => drum === (bassDrum ?? drum)) : [];
+  const others = drums.filter((drum) => !own.includes(drum));
   const play = (some: number[], level: number): Sound[] =>
     some.length === 0
       ? []
       : amplified(strokeSounds(part, stroke, some), level * Math.sqrt(some.length / drums.length));
-  return [
-    ...play(drums.filter(isOwn), mix.ownLevel),
-    ...play(
-      drums.filter((drum) => !isOwn(drum)),
-      mix.lineLevel,
-    ),
-  ];
+  return [...play(own, mix.ownLevel), ...play(others, mix.lineLevel)];
 }
 
 /** Every part through one pass, in pass time. */

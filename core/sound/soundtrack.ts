@@ -14,11 +14,12 @@ export interface Soundtrack {
   between: (fromSeconds: number, toSeconds: number) => Sound[];
 }
 
-const FULL_SCALE = 0.95;
-/** The time in which a drum's ring falls to about a third. */
-const RING_SECONDS = 0.05;
+const FULL_SCALE = 0.92;
+/** The time in which the longest ring, a low bass drum's, falls to about a third. */
+const RING_SECONDS = 0.08;
+/** How far a pass reaches into its neighbors, with grace notes before it and ring after. */
+const SEAM_SECONDS = 0.5;
 
-const secondsOf = ({ seconds }: Sound): number => seconds;
 const inOrder = (sounds: Sound[]): Sound[] => sounds.sort((a, b) => a.seconds - b.seconds);
 
 /** How high the sounds could pile up, were all their peaks and rings to line up. */
@@ -35,7 +36,7 @@ function worstPeak(sounds: readonly Sound[]): number {
 }
 
 /** Of sounds in order, those that fall in a window once they are moved by `offset`. */
-export function soundsInWindow(
+function soundsInWindow(
   sounds: readonly Sound[],
   offset: number,
   from: number,
@@ -57,44 +58,32 @@ function endingSounds(timeline: Timeline, mix: Mix): Sound[] {
   return [...clickSounds(beats, { ...mix, subdivision: 'beats' }), ...release];
 }
 
+/** One gain for a whole take keeps accents and dynamics as written, which a limiter would not. */
+function headroomFor(pass: Sound[], ending: Sound[], passSeconds: number): number {
+  const tail = soundsInWindow(pass, -passSeconds, -SEAM_SECONDS, SEAM_SECONDS);
+  const seams = [pass, ending].map((next) =>
+    inOrder([...tail, ...soundsInWindow(next, 0, -SEAM_SECONDS, SEAM_SECONDS)]),
+  );
+  return Math.min(1, FULL_SCALE / Math.max(...[pass, ending, ...seams].map(worstPeak)));
+}
+
 /** The count-in, the passes and a closing downbeat. With `passes` null it loops for ever. */
 export function soundtrackOf(timeline: Timeline, mix: Mix, passes: number | null): Soundtrack {
-  const line = mix.backing === 'line' ? lineSounds(timeline, mix) : [];
-  const fullPass = inOrder([...clickSounds(timeline.beats, mix), ...line]);
-  const fullEnding = endingSounds(timeline, mix);
-  const afterPass = (sounds: Sound[]): Sound[] =>
-    inOrder([
-      ...fullPass,
-      ...soundsInWindow(sounds, timeline.passSeconds, 0, timeline.passSeconds + 1),
-    ]);
-  const peak = Math.max(
-    worstPeak(afterPass(fullPass)),
-    worstPeak(afterPass(fullEnding)),
-    worstPeak(fullEnding),
-  );
-  // One gain for the whole take keeps accents and dynamics as written, which a limiter would not.
-  const headroom = Math.min(1, FULL_SCALE / peak);
-
   const countIn = countInSounds(timeline, mix.backing);
-  const pass = amplified(fullPass, headroom);
-  const ending = amplified(fullEnding, headroom);
+  const line = mix.backing === 'line' ? lineSounds(timeline, mix) : [];
+  const pass = inOrder([...clickSounds(timeline.beats, mix), ...line]);
+  const ending = endingSounds(timeline, mix);
+  const headroom = headroomFor(pass, ending, timeline.passSeconds);
   const passCount = passes ?? Infinity;
-  // Grace notes can sound before their pass begins.
-  const leadSeconds = Math.max(0, -(pass[0]?.seconds ?? 0));
+  const passAt = (seconds: number): number => Math.min(passCount, passesDone(timeline, seconds));
 
   return {
-    lastSoundSeconds: passStart(timeline, passCount) + Math.max(0, ...ending.map(secondsOf)),
+    lastSoundSeconds: passStart(timeline, passCount) + (ending[ending.length - 1]?.seconds ?? 0),
     between(from, to) {
       const windows = [soundsInWindow(countIn, 0, from, to)];
-      const last = Math.min(passCount, passesDone(timeline, to + leadSeconds));
-      for (
-        let i = Math.min(passCount, Math.max(0, passesDone(timeline, from) - 1));
-        i <= last;
-        i++
-      ) {
-        windows.push(
-          soundsInWindow(i < passCount ? pass : ending, passStart(timeline, i), from, to),
-        );
+      for (let i = passAt(from - SEAM_SECONDS); i <= passAt(to + SEAM_SECONDS); i++) {
+        const sounds = i < passCount ? pass : ending;
+        windows.push(amplified(soundsInWindow(sounds, passStart(timeline, i), from, to), headroom));
       }
       return inOrder(windows.flat());
     },

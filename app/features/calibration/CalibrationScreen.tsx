@@ -75,8 +75,7 @@ export function CalibrationScreen({ navigation }: ScreenProps<'Calibration'>): R
   return (
     <Screen title="Calibration" onBack={navigation.goBack} footer={footer}>
       <Text tone="textMuted">
-        Sound takes a moment to reach you. Tapoff measures that delay, so it never counts against
-        you.
+        Sound reaches you a little late. Measure that delay, and it never counts against you.
       </Text>
       {output && (
         <RouteCard

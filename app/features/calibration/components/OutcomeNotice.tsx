@@ -14,6 +14,9 @@ export function OutcomeNotice({ outcome }: { outcome: CalibrationOutcome }): Rea
   if ('fault' in outcome) return <Notice kind="bad" message={FAULTS[outcome.fault]} />;
   const { title } = ROUTE_LOOKS[outcome.route.kind];
   return (
-    <Notice kind="good" message={`${title} calibrated: ${Math.round(outcome.latencyMs)} ms.`} />
+    <Notice
+      kind="good"
+      message={`${title} calibrated: ${Math.round(outcome.latencyMs)}\u00a0ms.`}
+    />
   );
 }
