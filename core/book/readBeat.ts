@@ -4,7 +4,7 @@ import { exact } from '../music/quarters';
 import type { MusicEvent, Tuplet } from '../music/types';
 
 /** A grace note, a hand and its marks, or a rest; then a dash for each further slot that it lasts. */
-const SLOT = /([fd]?[rlbRLB][/zx^_k]*|\.)(-*)/g;
+const SLOT = /([fd]?[rlbRLB][/zx^k]*|\.)(-*)/g;
 
 const SIGNS: Record<string, Partial<MusicEvent>> = {
   '.': { rest: true },
@@ -21,7 +21,6 @@ const SIGNS: Record<string, Partial<MusicEvent>> = {
   x: { rim: true },
   k: { click: 'rim' },
   '^': { accent: true, marcato: true },
-  _: { tenuto: true },
 };
 
 function tupletFor(length: number, slotCount: number): Tuplet | null {

@@ -48,7 +48,9 @@ export function openDraft(music: Music): Draft {
 }
 
 export function commit(draft: Draft, change: Change): Draft {
-  const next: Draft = { ...draft, doing: null, ...without(change, 'droppedNotes'), before: draft };
+  // Marking the note just written does not end the run.
+  const doing = draft.doing === 'writing' && !change.cursor ? 'writing' : null;
+  const next: Draft = { ...draft, doing, ...without(change, 'droppedNotes'), before: draft };
   // A new rhythm may have no slot just where the cursor was.
   const { beat } = eventOver(slotsAt(next), next.cursor.beat);
   return { ...next, cursor: { ...next.cursor, beat } };

@@ -62,7 +62,9 @@ export function excerpt(row: Row, from: number, to: number): Item[] {
     if (start >= from && end <= to) return [item];
     const [event] = eventsIn([item]);
     if (start >= from && start < to && 'event' in item) {
-      const length = valueLength(noteValue(exact(to - start)));
+      const length = event.rest
+        ? firstRestLength(row, start, to)
+        : valueLength(noteValue(exact(to - start)));
       return [{ length, event }, ...rests(row, exact(start + length), to, event)];
     }
     return rests(row, Math.max(start, from), Math.min(end, to), event);

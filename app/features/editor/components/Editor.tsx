@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { newMusic } from '@/core/music/edits/parts';
 import type { Piece } from '@/core/music/types';
 import { deletePiece } from '@/store/library';
-import { ask, showError, showMessage } from '@/store/messages';
+import { ask, showError } from '@/store/messages';
 import { useSession } from '@/store/session';
 import { space } from '@/theme';
 import { useDraft } from '../hooks/useDraft';
@@ -23,7 +23,7 @@ export function Editor({ piece }: { piece?: Piece }): ReactElement {
   const stack = useStack();
   const primaryDrum = useSession(({ profile }) => profile.primaryDrum);
   const editing = useDraft(piece ?? newMusic(primaryDrum));
-  const { pieceId, hasUnsavedWork, isSaving, save } = useSaving(editing.draft, piece);
+  const { pieceId, hasUnsavedWork, isSaved, isSaving, save } = useSaving(editing.draft, piece);
   const [isDeleted, setIsDeleted] = useState(false);
   const isKeyboardShown = useKeyboardShown();
 
@@ -32,9 +32,6 @@ export function Editor({ piece }: { piece?: Piece }): ReactElement {
     if (isDeleted) stack.popToTop();
   }, [isDeleted, stack]);
 
-  const saveAndStay = async (): Promise<void> => {
-    if (await save()) showMessage('Saved');
-  };
   const saveAndPractice = async (): Promise<void> => {
     const savedId = await save();
     if (savedId) stack.navigate('Practice', { pieceId: savedId });
@@ -57,7 +54,12 @@ export function Editor({ piece }: { piece?: Piece }): ReactElement {
       actions={
         <>
           <Button kind="quiet" label="Practice" disabled={isSaving} onPress={saveAndPractice} />
-          <Button label="Save" disabled={isSaving} onPress={saveAndStay} />
+          <Button
+            kind={isSaved ? 'secondary' : 'primary'}
+            label={isSaved ? 'Saved' : 'Save'}
+            disabled={isSaving}
+            onPress={save}
+          />
         </>
       }
     >

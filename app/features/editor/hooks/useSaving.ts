@@ -11,6 +11,8 @@ interface Saving {
   /** Undefined until a new piece is first saved. */
   pieceId?: string;
   hasUnsavedWork: boolean;
+  /** False for a new piece, even an untouched one. */
+  isSaved: boolean;
   isSaving: boolean;
   /** Gives the piece's id, or null when it could not be saved. */
   save: () => Promise<string | null>;
@@ -35,9 +37,11 @@ export function useSaving(draft: Draft, opened?: Version): Saving {
   const [saved, setSaved] = useState({ draft, version: opened });
   const [isSaving, setIsSaving] = useState(false);
   const hasUnsavedWork = differ(draft, saved.draft);
+  const pieceId = saved.version?.id;
+  const isSaved = pieceId !== undefined && !hasUnsavedWork;
 
   const save = async (): Promise<string | null> => {
-    if (saved.version && !hasUnsavedWork) return saved.version.id;
+    if (isSaved) return pieceId;
     setIsSaving(true);
     try {
       const version = await store(finish(draft), saved.version);
@@ -51,5 +55,5 @@ export function useSaving(draft: Draft, opened?: Version): Saving {
     }
   };
 
-  return { pieceId: saved.version?.id, hasUnsavedWork, isSaving, save };
+  return { pieceId, hasUnsavedWork, isSaved, isSaving, save };
 }
