@@ -20,7 +20,7 @@ export const CADENCES: Chapter = {
           (f) R-rl:312 .R:3 rlRl:1234 .-rl:12 | R-rl:312 .R:3 rLrl:1412 RL:34
           R-rl:312 .R:3 rlRl:1234 .-rl:12 | RlrL:3214 rlRl:1232 rlrl:1122 B:[34]
           Rlrl:5511 Rlrl:2244 RlrL:3214 rlR-:123 | B:[34] . . .
-          (p<) rlrl:1 rlrl:2 rlrl:1122 rlrl:3344 | (ff) RlrL:3214 rlRl:1232 BB:[12] B^:[34]`,
+          (p<) rlrl:1 rlrl:2 rlrl:1212 rlrl:3434 | (ff) RlrL:3214 rlRl:1232 BB:[12] B^:[34]`,
         bass: `
           (f) R:u .--r:3 r-r-:45 .-rl:1 | R:u .--r:3 r-r-:45 rlrl:1122
           R:u .--r:3 r-r-:45 .-rl:1 | R--L:u .R rlrl:2233 R:u

@@ -74,7 +74,7 @@ export const SECTIONALS: Chapter = {
           rrll rrll rrll rrll | rrll rrll rrll rrll | rrll rrll RL R`,
         tenors: `
           (f) rlrl:1 rlrl:2 rlrl:4 rlrl:2
-          rlrl:1122 rlrl:3344 rlrl:1122 rlrl:3344
+          rlrl:1122 rlrl:4422 rlrl:1133 rlrl:1122
           rlrl:1232 rlrl:1412 rlrl:3124 rlrl:5522
           rrll:1122 rrll:3344 rrll:1122 rrll:3344
           rrll:1324 rrll:1324 rrll:3142 rrll:3142

@@ -20,8 +20,8 @@ function restructure(
   measureIndex: number,
   change: (measures: Measure[]) => Measure[],
 ): Change {
-  const music = inEveryPart(draft.music, (measures) =>
-    numberAddedMeasures(mendTies(change(measures), measureIndex)),
+  const music = numberAddedMeasures(
+    inEveryPart(draft.music, (measures) => mendTies(change(measures), measureIndex)),
   );
   const cursor = { ...draft.cursor, measureIndex, beat: 0 };
   const tempo = printedTempo(music);
