@@ -3,13 +3,8 @@ import { lastIndexAtOrBefore } from '../sorted';
 import { clamp } from '../statistics';
 import { passesDone, passStart } from '../timeline/timeline';
 import type { Timeline } from '../timeline/types';
+import { type Keyframes, keyframes, type Stop } from './keyframes';
 import { tallestRun } from './loopPage';
-
-/** A value at given rep times. It moves evenly between them, and rests before and after. */
-export interface Keyframes {
-  seconds: number[];
-  values: number[];
-}
 
 export interface RolledLine {
   key: number;
@@ -33,10 +28,6 @@ export interface RollView {
 const TURN_SECONDS = 0.25;
 /** A view's motion runs on this many lines, so that a late redraw stalls nothing. */
 const SPARE_LINES = 1;
-
-function keyframes(stops: [seconds: number, value: number][]): Keyframes {
-  return { seconds: stops.map(([seconds]) => seconds), values: stops.map(([, value]) => value) };
-}
 
 /**
  * Where the score stands at each moment of a rep. The loop's lines follow each other pass after
@@ -96,13 +87,13 @@ export class ScoreRoll {
     return this.placesBetween(Math.max(0, place - 1), last);
   }
 
-  private playheadStops(place: number): [number, number][] {
+  private playheadStops(place: number): Stop[] {
     const { part, secondsAt, measures, setup } = this.timeline;
     const origin = passStart(this.timeline, this.passAt(place));
     const engraved = this.lineAt(place).measures;
     const last = engraved[engraved.length - 1];
     const notes = engraved.flatMap(({ index, eventXs }) =>
-      part.measures[index].events.map(({ beat }, i): [number, number] => [
+      part.measures[index].events.map(({ beat }, i): Stop => [
         origin + secondsAt(index, beat),
         eventXs[i],
       ]),
@@ -112,13 +103,13 @@ export class ScoreRoll {
     return [...notes, [Math.min(endSeconds, nextSeconds), last.right], [nextSeconds, last.right]];
   }
 
-  private staffStops(place: number): [number, number][] {
+  private staffStops(place: number): Stop[] {
     const { staffTop, staffBottom } = this.lineAt(place);
     const y = this.yAt(place) + (staffTop + staffBottom) / 2;
     return [place, place + 1].map((at) => [this.startSeconds(at), y]);
   }
 
-  private scrollStops(place: number): [number, number][] {
+  private scrollStops(place: number): Stop[] {
     const from = this.startSeconds(place);
     const until = Math.min(
       this.startSeconds(place + 1),

@@ -1,8 +1,9 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { valueAt } from '@/core/practice/keyframes';
 import { loopPage, type ViewSize } from '@/core/practice/loopPage';
-import { type Keyframes, ScoreRoll } from '@/core/practice/scoreRoll';
+import { ScoreRoll } from '@/core/practice/scoreRoll';
 import type { RunningSet } from '@/store/practiceSet';
 import { radius, usePalette } from '@/theme';
 import { useSpacePx } from '../../hooks/useSpacePx';
@@ -12,11 +13,6 @@ import { RollingLine } from './RollingLine';
 
 /** In staff spaces: from the beams down to the sticking. */
 const PLAYHEAD = { above: 6, below: 4.5, width: 0.6 };
-
-function valueAt({ seconds, values }: Keyframes, repSeconds: number): number {
-  'worklet';
-  return interpolate(repSeconds, seconds, values, 'clamp');
-}
 
 /** The loop, rolling under the playhead. React draws once a line; frames only move two views. */
 export const RollingPage = memo(function RollingPage(
