@@ -18,6 +18,11 @@ const IDLE: SignIn = { waiting: null, reason: null };
 
 export const useSignIn = create(() => IDLE);
 
+/** Loads Firebase ahead of the tap. If that fails, the attempt itself gives the reason. */
+export function prepareSignIn(): void {
+  loadFirebase().catch(() => undefined);
+}
+
 /** Stops waiting. Firebase can't abort a request, so its answer is ignored when it comes. */
 export function cancelSignIn(): void {
   useSignIn.setState(IDLE);

@@ -3,11 +3,11 @@ import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { EMULATORS, FIREBASE_OPTIONS } from '@/config/firebase';
-import { persistence } from './auth/persistence';
+import { authDependencies } from './auth/dependencies';
 
 const app = initializeApp(FIREBASE_OPTIONS);
 
-export const auth = initializeAuth(app, { persistence });
+export const auth = initializeAuth(app, authDependencies);
 
 /**
  * Use it with `firebase/firestore/lite`. The device's own records are the cache, and the lite build

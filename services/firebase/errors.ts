@@ -14,5 +14,6 @@ export function codeOf(error: unknown): string {
 }
 
 export function isOffline(error: unknown): boolean {
-  return NO_ANSWER.includes(codeOf(error));
+  const isSdkDownload = error instanceof Error && error.name === 'AsyncRequireError';
+  return isSdkDownload || NO_ANSWER.includes(codeOf(error));
 }

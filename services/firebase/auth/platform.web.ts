@@ -1,9 +1,4 @@
-import {
-  browserPopupRedirectResolver,
-  GoogleAuthProvider,
-  OAuthProvider,
-  signInWithPopup,
-} from 'firebase/auth';
+import { GoogleAuthProvider, OAuthProvider, signInWithPopup } from 'firebase/auth';
 import { auth } from '../client';
 import type { AuthPlatform } from './platformType';
 
@@ -15,6 +10,5 @@ const PROVIDERS = {
 
 export const platform: AuthPlatform = {
   linkSettings: () => ({ url: location.origin + location.pathname, handleCodeInApp: true }),
-  signInWith: (provider) =>
-    signInWithPopup(auth, PROVIDERS[provider], browserPopupRedirectResolver),
+  signInWith: (provider) => signInWithPopup(auth, PROVIDERS[provider]),
 };

@@ -22,7 +22,7 @@ export function AgeForm({ onAnswer }: { onAnswer: (age: number) => void }): Reac
         onSubmit={(age) => onAnswer(Number(age))}
       />
       <Text variant="bodyMedium" tone="textMuted" centered>
-        Free, with no ads. Your age stays on this device.
+        Your age isn’t saved or sent anywhere.
       </Text>
     </>
   );

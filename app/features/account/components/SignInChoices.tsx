@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/store/session';
-import { emailSignInLink, signInWith } from '@/store/signIn';
+import { emailSignInLink, prepareSignIn, signInWith } from '@/store/signIn';
 import { OneFieldForm } from './OneFieldForm';
 
 const emailSchema = z
@@ -14,6 +14,7 @@ const emailSchema = z
 
 export function SignInChoices(): ReactElement {
   const account = useSession((session) => session.account);
+  useEffect(() => prepareSignIn(), []);
   return (
     <>
       <Text role="heading" variant="headlineSmall">

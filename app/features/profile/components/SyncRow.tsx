@@ -9,7 +9,7 @@ export function SyncRow(): ReactElement {
   const stack = useStack();
   const { isSyncing, problem } = useSync();
   const unsent = useUnsentWork();
-  const title = unsent ? `${unsent} not sent yet` : 'Everything is backed up';
+  const title = unsent ? `${unsent} not sent yet` : 'All backed up';
 
   function status(): string {
     if (isSyncing) return 'Syncing…';

@@ -1,4 +1,4 @@
-import { getReactNativePersistence, type Persistence } from 'firebase/auth';
+import { getReactNativePersistence, type Dependencies, type Persistence } from 'firebase/auth';
 import { secureStorage } from './secureStorage';
 
 // The package exports this on phones, but its types describe only the browser build.
@@ -6,4 +6,6 @@ declare module 'firebase/auth' {
   function getReactNativePersistence(storage: typeof secureStorage): Persistence;
 }
 
-export const persistence: Persistence = getReactNativePersistence(secureStorage);
+export const authDependencies: Dependencies = {
+  persistence: getReactNativePersistence(secureStorage),
+};
