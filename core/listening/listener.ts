@@ -1,38 +1,135 @@
-import type { Listener, ListenerOptions } from './types';
+import { EchoCanceller } from './echo/canceller';
+import { EchoFinder } from './echo/echoFinder';
+import { BANDS } from './signal/bands';
+import { emptySpectrum } from './signal/fft';
+import { analyzeFrame, BINS, FRAME, HOP, RATE } from './signal/frames';
+import { Resampler } from './signal/resampler';
+import { Tape } from './signal/tape';
+import { type Stroke, StrokeDetector } from './strokes/detector';
+import { Presence } from './strokes/presence';
+import type { Listener, ListenerOptions, TakeVerdict } from './types';
 
-const LOCKOUT_SECONDS = 0.04;
-const PEAK_DECAY_SECONDS = 0.03;
-const RISE = 2;
-const QUIETEST_STEP = 0.004;
+const SAMPLES_PER_MS = RATE / 1000;
+/** This much of the count-in waits until it is found, so that the echo can be learned from it. */
+const WAITING_SAMPLES = 600 * HOP;
+/** A long block is taken in pieces, so that memory doesn't depend on its size. */
+const PIECE_SAMPLES = 4096;
+/** Tapping off the count-in isn't playing, but a first stroke may be this early. */
+const EARLY_SECONDS = 0.1;
+/** An echo that is found late may have passed for the player for this long. */
+const UNNOTICED_SECONDS = 2.5;
+const NO_MASK = new Float64Array(BANDS);
 
-/** A stroke is a step in the signal well above the steps just before it. */
+/** Positions are samples on the tape, which holds the microphone's sound at the listening rate. */
+class TakeListener implements Listener {
+  private readonly resampler: Resampler;
+  private readonly tape = new Tape(WAITING_SAMPLES + RATE);
+  private readonly spectrum = emptySpectrum(BINS);
+  private readonly detector: StrokeDetector;
+  private readonly presence = new Presence();
+  private readonly finder: EchoFinder | null;
+  private canceller: EchoCanceller | null = null;
+  private isCountingIn: boolean;
+  private samplesGiven = 0;
+  private tapeEnd = 0;
+  /** The end of the last whole frame. Work goes frame by frame, so block sizes can't matter. */
+  private now = FRAME - HOP;
+  private nextFrameAt = 0;
+  /** The sample that came in as the output's clock read zero. */
+  private zeroAt = 0;
+  private settledSeconds = -Infinity;
+
+  constructor(private readonly options: ListenerOptions) {
+    this.resampler = new Resampler(options.sampleRate);
+    this.detector = new StrokeDetector(options.drum, (stroke) => this.report(stroke));
+    this.finder = options.ownSound && new EchoFinder(options.ownSound, this.tape);
+    this.isCountingIn = this.finder !== null;
+  }
+
+  hear(samples: Float32Array, repSeconds: number): void {
+    const { resampler, tape } = this;
+    this.zeroAt = (this.samplesGiven / this.options.sampleRate - repSeconds) * RATE;
+    this.samplesGiven += samples.length;
+    for (let from = 0; from < samples.length; from += PIECE_SAMPLES) {
+      const piece = samples.subarray(from, from + PIECE_SAMPLES);
+      const room = tape.stretch(this.tapeEnd, this.tapeEnd + resampler.roomFor(piece.length));
+      this.tapeEnd += resampler.run(piece, room);
+      while (this.now + HOP <= this.tapeEnd) this.step();
+    }
+  }
+
+  heardSeconds(): number {
+    return this.settledSeconds;
+  }
+
+  finish(): TakeVerdict {
+    this.detector.flush();
+    this.settleTo(this.tapeEnd);
+    return { silent: !this.presence.hasDrummer };
+  }
+
+  /** The sample at which rep time zero is heard, if that is known. */
+  private get origin(): number | null {
+    if (this.canceller) return this.canceller.origin;
+    const { latencyMs } = this.options;
+    return latencyMs === null ? null : this.zeroAt + latencyMs * SAMPLES_PER_MS;
+  }
+
+  private step(): void {
+    const { finder, detector, spectrum } = this;
+    this.now += HOP;
+    if (finder && this.isCountingIn) this.searchCountIn(finder);
+    else if (finder) this.recheckEcho(finder);
+    if (this.isCountingIn) return;
+
+    let at = Math.max(this.nextFrameAt, this.now - WAITING_SAMPLES);
+    for (; at + FRAME <= this.now; at += HOP) {
+      analyzeFrame(this.tape.stretch(at, at + FRAME), spectrum);
+      const mask = this.canceller?.cancel(spectrum, at, detector.restSeconds) ?? NO_MASK;
+      detector.hear(spectrum, mask, at);
+    }
+    this.nextFrameAt = at;
+    this.settleTo(detector.settledAt);
+  }
+
+  private searchCountIn(finder: EchoFinder): void {
+    const found = finder.searchCountIn(this.now, this.zeroAt, this.origin);
+    if (found === 'searching') return;
+    this.isCountingIn = false;
+    if (found === 'unheard') return this.options.onCountIn?.(null);
+    this.canceller = new EchoCanceller(finder.ownSound, found);
+    this.options.onCountIn?.(Math.max(0, Math.round((found - this.zeroAt) / SAMPLES_PER_MS)));
+  }
+
+  private recheckEcho(finder: EchoFinder): void {
+    const { origin } = this;
+    const found = origin === null ? null : finder.recheck(this.now, origin);
+    if (!found) return;
+    if (!this.canceller) {
+      this.canceller = new EchoCanceller(finder.ownSound, found.origin);
+      this.presence.doubtSince(this.settledSeconds - UNNOTICED_SECONDS);
+    } else if (found.hasMoved) {
+      this.canceller.origin = found.origin;
+    }
+  }
+
+  /** The origin can move, but what has been heard never goes back. */
+  private settleTo(at: number): void {
+    const seconds = (at - (this.origin ?? this.zeroAt)) / RATE;
+    this.settledSeconds = Math.max(this.settledSeconds, seconds);
+  }
+
+  private report(stroke: Stroke): void {
+    if (this.origin === null) return;
+    this.settleTo(stroke.at);
+    const { ownSound, onStroke } = this.options;
+    const seconds = this.settledSeconds;
+    if (seconds >= (ownSound?.countInSeconds ?? 0) - EARLY_SECONDS)
+      this.presence.count(stroke, seconds);
+    onStroke(seconds);
+  }
+}
+
 export function createListener(options: ListenerOptions): Listener {
-  const { sampleRate, latencyMs, ownSound, onStroke, onCountIn } = options;
-  const decay = Math.exp(-1 / (PEAK_DECAY_SECONDS * sampleRate));
-  let previous = 0;
-  let peak = 0;
-  let lastStrokeSeconds = -Infinity;
-  let heardSeconds = -Infinity;
-  let countInSeconds = ownSound?.countInSeconds ?? Infinity;
-
-  return {
-    hear(samples, repSeconds) {
-      samples.forEach((sample, i) => {
-        const step = Math.abs(sample - previous);
-        heardSeconds = repSeconds + i / sampleRate - (latencyMs ?? 0) / 1000;
-        const isAttack = step > Math.max(QUIETEST_STEP, RISE * peak);
-        if (isAttack && heardSeconds - lastStrokeSeconds >= LOCKOUT_SECONDS) {
-          lastStrokeSeconds = heardSeconds;
-          if (latencyMs !== null) onStroke(heardSeconds);
-        }
-        peak = Math.max(step, peak * decay);
-        previous = sample;
-      });
-      if (repSeconds < countInSeconds) return;
-      countInSeconds = Infinity;
-      onCountIn?.(null);
-    },
-    heardSeconds: () => heardSeconds,
-    finish: () => ({ silent: lastStrokeSeconds === -Infinity }),
-  };
+  return new TakeListener(options);
 }

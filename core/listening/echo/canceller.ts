@@ -1,0 +1,44 @@
+import { BANDS, measureBands } from '../signal/bands';
+import { emptySpectrum, type Spectrum } from '../signal/fft';
+import { analyzeFrame, BINS, FRAME, RATE } from '../signal/frames';
+import type { OwnSound } from '../types';
+import { EchoPath } from './echoPath';
+import { Leftovers } from './leftovers';
+import { Reference } from './reference';
+
+/** Sounds that still ring show the old lateness again, so following it in full would overshoot. */
+const DRIFT_STEP = 0.7;
+/** This long after a stroke, what the microphone hears is no longer the player. */
+const QUIET_AFTER_SECONDS = 0.15;
+
+/** Takes the app's own sound out of what the microphone hears. */
+export class EchoCanceller {
+  private readonly reference: Reference;
+  private readonly path = new EchoPath();
+  private readonly leftovers = new Leftovers();
+  private readonly played = emptySpectrum(BINS);
+  private readonly leftPowers = new Float64Array(BANDS);
+
+  /** `origin` is the sample at which rep time zero is heard. It follows the clocks as they drift. */
+  constructor(
+    ownSound: OwnSound,
+    public origin: number,
+  ) {
+    this.reference = new Reference(ownSound);
+  }
+
+  /** Cleans a frame in place. Returns the band powers up to which it may still be the app's sound. */
+  cancel(heard: Spectrum, frameAt: number, restSeconds: number): Float64Array {
+    const { reference, path, leftovers, played, leftPowers } = this;
+    const sounds = reference.takeSoundsDue((frameAt + FRAME - this.origin) / RATE);
+    if (sounds.length > 0) {
+      this.origin += DRIFT_STEP * path.takeLateness();
+      for (const sound of sounds) reference.mix(sound, this.origin);
+    }
+    analyzeFrame(reference.frameAt(frameAt), played);
+    path.cancel(heard, played);
+    measureBands(heard, leftPowers);
+    leftovers.follow(path, leftPowers, restSeconds > QUIET_AFTER_SECONDS);
+    return leftovers.mask;
+  }
+}

@@ -1,0 +1,65 @@
+import { clamp, sum } from '../../statistics';
+import { BAND_WIDTHS, BANDS, LEAST_POWER, powerRatio } from '../signal/bands';
+import type { EchoPath } from './echoPath';
+
+/** The share of an echo that cancelling leaves: at first, and the least and most to be believed. */
+const FIRST_SHARE = powerRatio(-6);
+const LEAST_SHARE = powerRatio(-24);
+const MOST_SHARE = powerRatio(-3);
+/** How far a share moves toward what one sound left, when that was less and when it was more. */
+const STEP_DOWN = 0.5;
+const STEP_UP = 0.3;
+/** One sound leaves more than the next, by up to this much. */
+const MARGIN = powerRatio(3);
+/** The room's reverberation falls by this in each frame. */
+const ROOM_DECAY = 0.88;
+/** Distortion spreads this much of a sound over every bin. */
+const SPREAD_PER_BIN = powerRatio(-10) / sum(BAND_WIDTHS);
+/** A new sound doubles the echo's power, held with this decay. */
+const ATTACK_RISE = 2;
+const ATTACK_HOLD = 0.7;
+/** What a sound left is judged this long after its attack, when the first reflections are in. */
+const JUDGED_AFTER_FRAMES = 8;
+
+/** Learns how much of the app's sound outlives cancelling, as reverberation and distortion. */
+export class Leftovers {
+  /** In each band, the power up to which the last frame may still be the app's own sound. */
+  readonly mask = new Float64Array(BANDS);
+  private readonly shares = new Float64Array(BANDS).fill(FIRST_SHARE);
+  private readonly echoPeaks = new Float64Array(BANDS);
+  private readonly leftPeaks = new Float64Array(BANDS);
+  private heldPower = 0;
+  private framesSinceAttack = Infinity;
+
+  follow({ echoPowers, doubtPowers }: EchoPath, left: Float64Array, isPlayerQuiet: boolean): void {
+    const { mask, shares, echoPeaks, leftPeaks } = this;
+    let power = 0;
+    for (let band = 0; band < BANDS; band++) power += echoPowers[band];
+    if (power > ATTACK_RISE * this.heldPower && this.framesSinceAttack > JUDGED_AFTER_FRAMES) {
+      this.framesSinceAttack = 0;
+      leftPeaks.fill(0);
+    }
+    this.heldPower = Math.max(power, ATTACK_HOLD * this.heldPower);
+
+    for (let band = 0; band < BANDS; band++) {
+      const echo = echoPowers[band] + SPREAD_PER_BIN * BAND_WIDTHS[band] * power + LEAST_POWER;
+      const oldEcho = ROOM_DECAY * echoPeaks[band];
+      const oldLeft = ROOM_DECAY * leftPeaks[band];
+      echoPeaks[band] = echo > oldEcho ? echo : oldEcho;
+      leftPeaks[band] = left[band] > oldLeft ? left[band] : oldLeft;
+      mask[band] = MARGIN * shares[band] * echoPeaks[band] + doubtPowers[band];
+    }
+    if (this.framesSinceAttack++ === JUDGED_AFTER_FRAMES) this.learnShares(isPlayerQuiet);
+  }
+
+  /** A stroke only ever adds to what is left, so near one a share may fall but not climb. */
+  private learnShares(isPlayerQuiet: boolean): void {
+    const { shares, echoPeaks, leftPeaks } = this;
+    for (let band = 0; band < BANDS; band++) {
+      const change =
+        clamp(leftPeaks[band] / echoPeaks[band], LEAST_SHARE, MOST_SHARE) / shares[band];
+      if (change < 1) shares[band] *= change ** STEP_DOWN;
+      else if (isPlayerQuiet) shares[band] *= change ** STEP_UP;
+    }
+  }
+}

@@ -1,0 +1,92 @@
+import { evenEdges, measureBands, powerRatio, scaleBands } from '../signal/bands';
+import { emptySpectrum, type Spectrum } from '../signal/fft';
+import { BINS, HOP, restoreFrame } from '../signal/frames';
+
+/** Of the frames kept, oldest first, those that come before an attack and those that hold it. */
+const FRAMES = 6;
+const RING_FRAMES = [0, 1];
+const ATTACK_FRAMES = [3, 4];
+/** How far before the latest frame an attack can be placed. */
+export const REACH = (FRAMES - 2) * HOP;
+
+const FILTER_BANDS = 14;
+const FILTER_EDGES = evenEdges(FILTER_BANDS, 4);
+/** A band is let through once the attack is this far above its ring. */
+const STANDS_OUT = powerRatio(5);
+/** Counting no ring as fainter than this keeps the filter gentle, so that it smears no attack. */
+const FAINTEST_RING = powerRatio(-20);
+/** The search for the start ends with the loudest 6 ms. */
+const PEAK_SAMPLES = 96;
+/** Sound this far under that peak is not yet the attack. */
+const NOT_YET = powerRatio(-23);
+/** The fewest samples that give a stretch a loudness. */
+const LEAST_SAMPLES = 12;
+
+/** The sample that most likely splits a signal into a quiet stretch and a loud one. */
+function changePoint(signal: Float64Array): number {
+  const energy = new Float64Array(signal.length + 1);
+  let end = 0;
+  let peak = 0;
+  for (let i = 1, total = 0; i < energy.length; i++) {
+    total += signal[i - 1] * signal[i - 1];
+    energy[i] = total;
+    if (i >= 2 * HOP && total - energy[i - PEAK_SAMPLES] > peak) {
+      peak = total - energy[i - PEAK_SAMPLES];
+      end = i;
+    }
+  }
+
+  const floor = (NOT_YET * peak) / PEAK_SAMPLES;
+  let best = signal.length / 2;
+  let leastCost = Infinity;
+  for (let at = LEAST_SAMPLES; at < end - LEAST_SAMPLES; at++) {
+    const quiet = floor + energy[at] / at;
+    const loud = floor + (energy[end] - energy[at]) / (end - at);
+    const cost = at * Math.log(quiet) + (end - at) * Math.log(loud);
+    if (loud > quiet && cost < leastCost) {
+      leastCost = cost;
+      best = at;
+    }
+  }
+  return best;
+}
+
+/** Turns the last frames back into sound, with the ring filtered out, to find an attack's sample. */
+export class AttackTimer {
+  private readonly spectra = Array.from({ length: FRAMES }, () => emptySpectrum(BINS));
+  private readonly filtered = emptySpectrum(BINS);
+
+  keep({ re, im }: Spectrum): void {
+    const oldest = this.spectra[0];
+    oldest.re.set(re);
+    oldest.im.set(im);
+    this.spectra.shift();
+    this.spectra.push(oldest);
+  }
+
+  /** In samples from the start of the latest frame. */
+  attackOffset(): number {
+    const { spectra, filtered } = this;
+    const rings = this.powersOf(RING_FRAMES);
+    const gains = this.powersOf(ATTACK_FRAMES).map((attack, band) => {
+      const ring = rings[band] + FAINTEST_RING * attack;
+      return attack / (attack + STANDS_OUT * ring) / Math.sqrt(ring);
+    });
+    const signal = new Float64Array((FRAMES + 1) * HOP);
+    spectra.forEach((spectrum, frame) => {
+      scaleBands(spectrum, gains, filtered, FILTER_EDGES);
+      restoreFrame(filtered, signal, frame * HOP);
+    });
+    // The first and last hops have only one of their two frames.
+    return changePoint(signal.subarray(HOP, -HOP)) - REACH;
+  }
+
+  private powersOf(frames: number[]): Float64Array {
+    const [first, second] = frames.map((frame) => {
+      const powers = new Float64Array(FILTER_BANDS);
+      measureBands(this.spectra[frame], powers, FILTER_EDGES);
+      return powers;
+    });
+    return first.map((power, band) => power + second[band]);
+  }
+}
