@@ -1,3 +1,6 @@
+/** Keeps a value that is exactly on a limit from crossing it in the last digit. */
+export const FLOAT_NOISE = 1e-9;
+
 export function clamp(value: number, low: number, high: number): number {
   return Math.min(high, Math.max(low, value));
 }

@@ -1,7 +1,4 @@
-import { clamp } from '../statistics';
-
-/** Keeps a value that is exactly on a limit from crossing it in the last digit. */
-export const FLOAT_NOISE = 1e-9;
+import { clamp, FLOAT_NOISE } from '../statistics';
 
 export const HIT_MS = 25;
 const WINDOW_MS = 100;

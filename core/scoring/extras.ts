@@ -1,4 +1,5 @@
-import { FLOAT_NOISE, WINDOW_SECONDS } from './credit';
+import { FLOAT_NOISE } from '../statistics';
+import { WINDOW_SECONDS } from './credit';
 import type { Pair } from './matcher';
 import type { WrittenStrokes } from './writtenStrokes';
 

@@ -1,5 +1,6 @@
 import type { Timeline } from '../timeline/types';
-import { FLOAT_NOISE, WINDOW_SECONDS } from './credit';
+import { FLOAT_NOISE } from '../statistics';
+import { WINDOW_SECONDS } from './credit';
 import { Matcher } from './matcher';
 import type { StrokeResult } from './types';
 import { WrittenStrokes } from './writtenStrokes';

@@ -1,7 +1,8 @@
 import { FREE_WITHIN_SECONDS } from '../timeline/strokes';
 import { passStart } from '../timeline/timeline';
 import type { PlayerStroke, Timeline } from '../timeline/types';
-import { FLOAT_NOISE, HIT_MS } from './credit';
+import { FLOAT_NOISE } from '../statistics';
+import { HIT_MS } from './credit';
 import type { StrokeResult, Verdict } from './types';
 
 function timedVerdict(errorMs: number): Verdict {

@@ -2,11 +2,11 @@ import { strokeCount } from '../music/events';
 import { isPlayedOn } from '../music/kit';
 import { exact } from '../music/quarters';
 import type { Hand, MusicEvent, Part } from '../music/types';
+import { FLOAT_NOISE } from '../statistics';
 import type { Loop, PlayerStroke, RepSetup, TimedStroke, Timeline } from './types';
 
 /** The microphone's 40 ms lockout can't be trusted to part strokes closer than this. */
 export const FREE_WITHIN_SECONDS = 0.05;
-const FLOAT_NOISE = 1e-9;
 
 /** A diddle's letter names both of its strokes; a longer roll's names only the first. */
 function handOf(event: MusicEvent, strokeIndex: number, count: number): Hand | null {

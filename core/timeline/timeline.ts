@@ -10,6 +10,7 @@ import {
 import { exact } from '../music/quarters';
 import { clampTempo } from '../music/tempo';
 import type { Measure, Music } from '../music/types';
+import { FLOAT_NOISE } from '../statistics';
 import { loopFault } from './loop';
 import { partStrokes, playerStrokes } from './strokes';
 import type { Loop, RepSetup, TimedBeat, Timeline } from './types';
@@ -104,5 +105,5 @@ export function passStart({ startSeconds, passSeconds }: Timeline, pass: number)
 
 /** How many whole passes are over by a rep time. */
 export function passesDone({ startSeconds, passSeconds }: Timeline, repSeconds: number): number {
-  return Math.max(0, Math.floor((repSeconds - startSeconds) / passSeconds + 1e-9));
+  return Math.max(0, Math.floor((repSeconds - startSeconds) / passSeconds + FLOAT_NOISE));
 }

@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
-import { type MeasureLabel, rangeText } from '@/core/music/measureLabels';
+import type { MeasureLabel } from '@/core/music/measureLabels';
+import { loopName } from '@/core/timeline/loop';
 import type { Loop } from '@/core/timeline/types';
 
-export function loopName({ start, end }: Loop, labels: MeasureLabel[]): string {
-  if (end > labels.length) return 'Measures since removed';
-  return `${start === end ? 'Measure' : 'Measures'} ${rangeText(labels[start - 1], labels[end - 1])}`;
+export function loopTitle(loop: Loop, labels: MeasureLabel[]): string {
+  return `Loop of ${loop.end > labels.length ? 'measures since removed' : loopName(labels, loop)}`;
 }
 
 export function dayText(timeMs: number): string {

@@ -1,4 +1,5 @@
-import { measureLabels, rangeText } from '../../music/measureLabels';
+import { measureLabels } from '../../music/measureLabels';
+import { loopName } from '../../timeline/loop';
 import { sum } from '../../statistics';
 import type { Timeline } from '../../timeline/types';
 import { MIN_STROKES } from './fit';
@@ -59,13 +60,13 @@ export function measureSuspects(timeline: Timeline, samples: Sample[]): Suspect[
   if (!run) return [];
   const [first, last] = run;
   const labels = measureLabels(timeline.part.measures);
-  const noun = first === last ? 'measure' : 'measures';
+  const where = loopName(labels, { start: first + 1, end: last + 1 });
   return [
     {
       kind: 'measures',
       share: ({ measureIndex }) => Number(measureIndex >= first && measureIndex <= last),
       bar: measuresBar(tallies.length),
-      text: (ms) => `You ${rushOrDrag(ms)} ${noun} ${rangeText(labels[first], labels[last])}.`,
+      text: (ms) => `You ${rushOrDrag(ms)} ${where}.`,
     },
   ];
 }

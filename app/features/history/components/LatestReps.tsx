@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { MeasureLabel } from '@/core/music/measureLabels';
 import { isClean } from '@/core/progress/clean';
 import type { Rep } from '@/core/progress/rep';
-import { dayText, loopName } from '../words';
+import { dayText, loopTitle } from '../words';
 
 interface Props {
   reps: Rep[];
@@ -23,7 +23,7 @@ function whenPlayed({ playedAt }: Rep): string {
 export function LatestReps({ reps, labels }: Props): ReactElement {
   const latest = reps.slice(-SHOWN).reverse();
   const whatPlayed = ({ wholePiece, loopStart, loopEnd }: Rep): string =>
-    wholePiece ? 'Whole piece' : loopName({ start: loopStart, end: loopEnd }, labels);
+    wholePiece ? 'Whole piece' : loopTitle({ start: loopStart, end: loopEnd }, labels);
   return (
     <Card title="Latest reps" flush>
       {latest.map((rep) => (

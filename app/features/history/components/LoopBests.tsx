@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import type { MeasureLabel } from '@/core/music/measureLabels';
 import type { BestTempo } from '@/core/progress/bests';
 import type { Loop } from '@/core/timeline/types';
-import { loopName } from '../words';
+import { loopTitle } from '../words';
 
 interface Props {
   bests: BestTempo[];
@@ -24,7 +24,7 @@ export function LoopBests({ bests, labels, onLoop }: Props): ReactElement | null
         <Row
           key={`${loop.start}-${loop.end}`}
           icon="repeat"
-          title={loopName(loop, labels)}
+          title={loopTitle(loop, labels)}
           detail={
             <Text variant="labelLarge" tone="brassText">
               {tempo} BPM

@@ -3,9 +3,6 @@ import { type SharedValue, useFrameCallback, useSharedValue } from 'react-native
 import type { Take } from '@/services/audio/take';
 
 const RESYNC_EVERY_MS = 100;
-/** The audio clock moves in steps of a few milliseconds, which easing hides. More is a real jump. */
-const JUMP_SECONDS = 0.04;
-const EASING = 0.1;
 
 function offsetFromWallClock(take: Take): number {
   return take.playedSeconds() - Date.now() / 1000;
@@ -17,12 +14,7 @@ export function useTakeClock(take: Take): SharedValue<number> {
   const seconds = useSharedValue(take.playedSeconds());
   useFrameCallback(() => seconds.set(Date.now() / 1000 + offset.get()));
   useEffect(() => {
-    let eased = offsetFromWallClock(take);
-    const timer = setInterval(() => {
-      const error = offsetFromWallClock(take) - eased;
-      eased += Math.abs(error) > JUMP_SECONDS ? error : EASING * error;
-      offset.set(eased);
-    }, RESYNC_EVERY_MS);
+    const timer = setInterval(() => offset.set(offsetFromWallClock(take)), RESYNC_EVERY_MS);
     return () => clearInterval(timer);
   }, [take, offset]);
   return seconds;
