@@ -92,6 +92,8 @@ export function runTake(session: AudioSession, request: TakeRequest, latency: Ta
   return {
     scored,
     playedSeconds,
+    session,
+    asHeard,
     heardSeconds: () => Math.min(trustedSeconds, listener?.heardSeconds() ?? playedSeconds()),
     stop,
   };

@@ -1,6 +1,7 @@
 import type { TakeVerdict } from '@/core/listening/types';
 import type { Mix } from '@/core/sound/mix';
 import type { Timeline } from '@/core/timeline/types';
+import type { AudioSession } from './session';
 
 /** Why the device ended a take. `uncalibrated` comes at the count-in, and explains itself. */
 export type Interruption =
@@ -25,6 +26,10 @@ export interface Take {
   scored: boolean;
   /** The rep time that the player hears now, on the audio clock; negative just before the count-in. */
   playedSeconds: () => number;
+  /** What it plays on. That stays open when the take stops, so a reel can keep the last ring. */
+  session: AudioSession;
+  /** The rep time of a reading of the session's clock, with the latency taken off. */
+  asHeard: (clockSeconds: number) => number;
   /**
    * Every stroke before this rep time has been reported. It stands still once stopped. When lost
    * audio ends the take, it goes back to the last time that can be trusted.
