@@ -5,13 +5,13 @@ import { isUnison } from '../music/kit';
 import type { MusicEvent, Part } from '../music/types';
 import { sum } from '../statistics';
 import { lanesOf } from './lanes';
-import { captionsWidth, placeCaptions } from './marks/captions';
+import { type Captioned, captionsWidth, placeCaptions } from './marks/captions';
 import { CLEF_WIDTH, meterWidth } from './marks/staff';
 import { lowestTip } from './marks/stems';
 import { LOWEST_BEAM, STAFF_HEIGHT } from './metrics';
 import { drumY, noteOf } from './notes';
 import { timeGap } from './spacing';
-import type { EngravedMeasure, PageMeasure } from './types';
+import type { PageMeasure } from './types';
 
 export interface MeasureEstimate extends PageMeasure {
   /** The width at which it reads with ease. */
@@ -38,20 +38,14 @@ function indentOf({ measure, showsMeter }: PageMeasure): number {
 }
 
 export function estimateMeasure(shown: PageMeasure, part: Part): MeasureEstimate {
-  const notes = shown.measure.events.reduce((width, event) => width + easyGap(event, part), 0);
+  const { index, measure, label, showsMeter } = shown;
+  const notes = measure.events.reduce((total, event) => total + easyGap(event, part), 0);
   const captions = captionsWidth(shown);
-  return {
-    ...shown,
-    width: indentOf(shown) + Math.max(notes, captions),
-    hasCaptions: captions > 0,
-  };
+  const width = indentOf(shown) + Math.max(notes, captions);
+  return { index, measure, label, showsMeter, width, hasCaptions: captions > 0 };
 }
 
-function spreadEvenly(
-  measures: MeasureEstimate[],
-  part: Part,
-  width: number,
-): (PageMeasure & EngravedMeasure)[] {
+function spreadEvenly(measures: MeasureEstimate[], part: Part, width: number): Captioned[] {
   const stretch = (width - CLEF_WIDTH) / sum(measures.map((measure) => measure.width));
   let right = CLEF_WIDTH;
   return measures.map((estimate) => {
@@ -61,7 +55,7 @@ function spreadEvenly(
     const eventXs = [left + indentOf(estimate)];
     const gapStretch = (right - eventXs[0]) / sum(gaps);
     for (let i = 1; i < gaps.length; i++) eventXs.push(eventXs[i - 1] + gaps[i - 1] * gapStretch);
-    return { ...estimate, left, right, eventXs };
+    return { measure: estimate.measure, label: estimate.label, left, right, eventXs };
   });
 }
 
@@ -78,7 +72,9 @@ function notesTop(measures: PageMeasure[], part: Part): number {
     }
   }
   if (!tallest) return LOWEST_BEAM;
-  return Math.min(LOWEST_BEAM, lowestTip({ ...noteOf(tallest, part), isBeamed: true }));
+  const note = noteOf(tallest, part);
+  note.isBeamed = note.beams > 0;
+  return Math.min(LOWEST_BEAM, lowestTip(note));
 }
 
 export function estimateLineHeight(measures: MeasureEstimate[], part: Part, width: number): number {

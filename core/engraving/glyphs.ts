@@ -1,3 +1,4 @@
+import { decimalText } from './decimalText';
 import font from './outlines.json';
 import type { Box } from './types';
 
@@ -16,11 +17,6 @@ export const SPACES_PER_EM = 4;
 
 const glyphsBySize = new Map<number, Partial<Record<GlyphName, Glyph>>>();
 
-/** Keeps path data short, at far less than a pixel. */
-export function rounded(spaces: number): number {
-  return Math.round(spaces * 1000) / 1000;
-}
-
 function scaled(name: GlyphName, size: number): Glyph {
   const { box, advance, outline } = font.glyphs[name];
   const toSpaces = (units: number): number => (units * size * SPACES_PER_EM) / UNITS_PER_EM;
@@ -31,7 +27,7 @@ function scaled(name: GlyphName, size: number): Glyph {
     right,
     bottom,
     advance: toSpaces(advance),
-    outline: outline.replace(/[\d.]+/g, (units) => String(rounded(toSpaces(Number(units))))),
+    outline: outline.replace(/[\d.]+/g, (units) => decimalText(toSpaces(Number(units)))),
   };
 }
 

@@ -34,6 +34,7 @@ function fixedWidth(plans: MeasurePlan[]): number {
   return CLEF_WIDTH + sum(plans.map(({ indent, barlineWidth }) => indent + barlineWidth));
 }
 
+/** Writes its place on each measure and note, since copies of them are slow to make. */
 function justify(plans: MeasurePlan[], width: number, bassDrum: number | null): PlacedMeasure[] {
   const spacings = plans.map(({ spacing }) => spacing);
   const stretch = stretchToFill(spacings, width - fixedWidth(plans));
@@ -50,7 +51,7 @@ function justify(plans: MeasurePlan[], width: number, bassDrum: number | null): 
       return placed;
     });
     x += plan.barlineWidth;
-    return { ...plan, notes, left, right: x, eventXs: notes.map((note) => note.x) };
+    return Object.assign(plan, { notes, left, right: x, eventXs: notes.map((note) => note.x) });
   });
 }
 

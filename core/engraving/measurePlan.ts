@@ -17,8 +17,10 @@ export interface MeasurePlan extends PageMeasure, Grouping {
   barlineWidth: number;
 }
 
-export function planMeasure(shown: PageMeasure, part: Part): MeasurePlan {
-  const { index, measure, label, showsMeter } = shown;
+export function planMeasure(
+  { index, measure, label, showsMeter }: PageMeasure,
+  part: Part,
+): MeasurePlan {
   const notes = notesOf(measure, part);
   const beats = beatsOfMeasure(part.measures, index);
   const brackets = bracketsOf(measure.events, beats);
@@ -28,7 +30,10 @@ export function planMeasure(shown: PageMeasure, part: Part): MeasurePlan {
   }
   const spacing = spacingOf(notes, brackets);
   return {
-    ...shown,
+    index,
+    measure,
+    label,
+    showsMeter,
     notes,
     beats,
     brackets,

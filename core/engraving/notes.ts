@@ -67,9 +67,12 @@ export function drumY(drum: number, part: Part): number {
 }
 
 function drumHeads(event: MusicEvent, part: Part): Head[] {
-  const heads = drumsStruck(event, part)
-    .map((drum) => ({ y: drumY(drum, part), drum, displaced: false }))
-    .sort((a, b) => b.y - a.y);
+  const heads = drumsStruck(event, part).map((drum) => ({
+    y: drumY(drum, part),
+    drum,
+    displaced: false,
+  }));
+  if (heads.length > 1) heads.sort((a, b) => b.y - a.y);
   for (let i = 1; i < heads.length; i++) {
     heads[i].displaced = heads[i - 1].y - heads[i].y < 1 && !heads[i - 1].displaced;
   }
@@ -89,14 +92,17 @@ export function noteOf(event: MusicEvent, part: Part, fillsMeasure = false): Not
       : drumHeads(event, part);
   const highestY = heads[heads.length - 1].y;
   const { top, right, bottom } = glyphOf(symbol, size);
-  const graces = event.rest ? [] : (event.graces ?? []);
+
   return {
     event,
     symbol,
     size,
     halfWidth: right / 2,
     heads,
-    graceYs: graces.map(({ drum }) => (drum ? drumY(drum, part) : highestY)),
+    graceYs:
+      event.graces && !event.rest
+        ? event.graces.map(({ drum }) => (drum ? drumY(drum, part) : highestY))
+        : [],
     top: highestY + Math.min(top, -0.5),
     bottom: heads[0].y + Math.max(bottom, 0.5),
     stemFoot: event.rest || value.base >= WHOLE.base ? null : heads[0].y + style.stemY * size,

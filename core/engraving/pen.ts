@@ -1,4 +1,5 @@
-import { type GlyphName, glyphOf, rounded } from './glyphs';
+import { decimalText } from './decimalText';
+import { type GlyphName, glyphOf } from './glyphs';
 import { THICKNESS } from './metrics';
 import { ASCENT, DESCENT, textWidth } from './text';
 import type { Box, PathShape, Role, Shape } from './types';
@@ -35,9 +36,13 @@ export class Pen {
   }
 
   glyph(role: Role, name: GlyphName, x: number, y: number, size = 1): void {
-    const { left, top, right, bottom } = glyphOf(name, size);
-    const { outline } = glyphOf(name, size * this.scale);
-    this.path(role, x, y, outline, this.box(x + left, y + top, x + right, y + bottom));
+    const glyph = glyphOf(name, size * this.scale);
+    const box = this.box(x, y, x, y);
+    box.left += glyph.left;
+    box.top += glyph.top;
+    box.right += glyph.right;
+    box.bottom += glyph.bottom;
+    this.path(role, x, y, glyph.outline, box);
   }
 
   glyphRow(role: Role, names: readonly GlyphName[], left: number, y: number, size = 1): void {
@@ -57,15 +62,16 @@ export class Pen {
   }
 
   rectangle(role: Role, left: number, top: number, width: number, height: number): void {
-    const outline = `l${this.step(0, height)}l${this.step(width, 0)}l${this.step(0, -height)}z`;
+    const down = decimalText(height * this.scale);
+    const outline = `l0 ${down}l${decimalText(width * this.scale)} 0l0 -${down}z`;
     this.path(role, left, top, outline, this.box(left, top, left + width, top + height));
   }
 
   /** A sloping band with upright ends, from left to right. */
   band(role: Role, [x1, y1]: Point, [x2, y2]: Point, thickness: number): void {
     const half = thickness / 2;
-    const slope = this.step(x2 - x1, y2 - y1);
-    const outline = `l${this.step(0, thickness)}l${slope}l${this.step(0, -thickness)}z`;
+    const down = decimalText(thickness * this.scale);
+    const outline = `l0 ${down}l${this.step(x2 - x1, y2 - y1)}l0 -${down}z`;
     const box = this.box(x1, Math.min(y1, y2) - half, x2, Math.max(y1, y2) + half);
     this.path(role, x1, y1 - half, outline, box);
   }
@@ -88,9 +94,9 @@ export class Pen {
       box: this.box(x, y - ASCENT * size, x + textWidth(text, size), y + DESCENT * size),
       faint: this.faint,
       text,
-      x: rounded(x * this.scale),
-      y: rounded(this.lineY(y)),
-      size: rounded(size * this.scale),
+      x: x * this.scale,
+      y: this.lineY(y),
+      size: size * this.scale,
     });
   }
 
@@ -100,7 +106,7 @@ export class Pen {
   }
 
   private step(dx: number, dy: number): string {
-    return `${rounded(dx * this.scale)} ${rounded(dy * this.scale)}`;
+    return `${decimalText(dx * this.scale)} ${decimalText(dy * this.scale)}`;
   }
 
   private box(left: number, top: number, right: number, bottom: number): Box {

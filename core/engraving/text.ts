@@ -5,14 +5,13 @@ import font from './outlines.json';
 export const CAP_HEIGHT = 0.69;
 export const ASCENT = 0.9;
 export const DESCENT = 0.22;
-/** Another font draws what Archivo lacks. This is as wide as an emoji. */
+const LETTER_WIDTHS = font.letterWidths.map((units) => units / UNITS_PER_EM);
+/** Another font draws what Archivo lacks, so this errs on the wide side. */
 const UNKNOWN_WIDTH = 1.3;
 
 export function textWidth(text: string, size: number): number {
   let ems = 0;
-  for (const letter of text) {
-    ems += font.letterWidths[letter.charCodeAt(0)] / UNITS_PER_EM || UNKNOWN_WIDTH;
-  }
+  for (let i = 0; i < text.length; i++) ems += LETTER_WIDTHS[text.charCodeAt(i)] || UNKNOWN_WIDTH;
   return ems * size;
 }
 

@@ -22,7 +22,7 @@ function lineSvg(shapes: Shape[], top: number): string {
   const layers = layersOf(shapes).map(({ faint, d, texts }) => {
     const words = texts.map(
       ({ text, x, y, size }) =>
-        `<text x="${x}" y="${y}" font-size="${size}">${escaped(text)}</text>`,
+        `<text x="${x.toFixed(2)}" y="${y.toFixed(2)}" font-size="${size.toFixed(2)}">${escaped(text)}</text>`,
     );
     return `<g fill="${faint ? LIGHT.inkFaint : LIGHT.ink}"><path d="${d}"/>${words.join('')}</g>`;
   });

@@ -17,14 +17,16 @@ export function articulationsHeight({ rest, accent, marcato, tenuto }: MusicEven
   return ACCENT_HEIGHT + (tenuto && (accent || marcato) ? TENUTO_HEIGHT : 0);
 }
 
+function drawCentred(pen: Pen, name: GlyphName, x: number, baseline: number): void {
+  pen.glyph('articulation', name, x - glyphOf(name).right / 2, baseline);
+}
+
 export function drawArticulations(pen: Pen, { event, x }: PlacedNote, baseline: number): void {
   const { rest, accent, marcato, tenuto } = event;
   if (rest) return;
-  const draw = (name: GlyphName, lift: number): void =>
-    pen.glyph('articulation', name, x - glyphOf(name).right / 2, baseline - lift);
   const isAccented = accent || marcato;
-  if (tenuto) draw('articTenutoAbove', isAccented ? 0 : TENUTO_LIFT);
-  if (isAccented) {
-    draw(marcato ? 'articMarcatoAbove' : 'articAccentAbove', tenuto ? TENUTO_HEIGHT : 0);
-  }
+  if (tenuto) drawCentred(pen, 'articTenutoAbove', x, baseline - (isAccented ? 0 : TENUTO_LIFT));
+  if (!isAccented) return;
+  const name = marcato ? 'articMarcatoAbove' : 'articAccentAbove';
+  drawCentred(pen, name, x, baseline - (tenuto ? TENUTO_HEIGHT : 0));
 }

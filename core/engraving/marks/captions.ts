@@ -22,7 +22,7 @@ export interface PlacedCaption extends Caption {
   row: number;
 }
 
-type Captioned = PageMeasure & EngravedMeasure;
+export type Captioned = Omit<PageMeasure & EngravedMeasure, 'index' | 'showsMeter'>;
 
 export const CAPTION_ROW_HEIGHT = 2.6;
 export const CAPTION_DESCENT = 0.6;

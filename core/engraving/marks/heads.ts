@@ -28,8 +28,12 @@ export function dotsRight(note: Note): number {
   return headsRight(note) + note.dots * DOT_PITCH;
 }
 
+function isOtherDrum(drum: number | null, bassDrum: number | null): boolean {
+  return bassDrum !== null && drum !== null && drum !== bassDrum;
+}
+
 /** A dot sits in the space of its head, or above its line. Heads a step apart may share one. */
-function drawDots(pen: Pen, note: PlacedNote, isFaint: (drum: number | null) => boolean): void {
+function drawDots(pen: Pen, note: PlacedNote, bassDrum: number | null): void {
   const left = note.x + headsRight(note) + DOT_GAP;
   let y = Infinity;
   for (const head of note.heads) {
@@ -37,23 +41,23 @@ function drawDots(pen: Pen, note: PlacedNote, isFaint: (drum: number | null) => 
     if (space === y) continue;
     y = space;
     for (let dot = 0; dot < note.dots; dot++) {
-      pen.faintIf(isFaint(head.drum)).glyph('dot', 'augmentationDot', left + dot * DOT_PITCH, y);
+      pen
+        .faintIf(isOtherDrum(head.drum, bassDrum))
+        .glyph('dot', 'augmentationDot', left + dot * DOT_PITCH, y);
     }
   }
 }
 
 /** A note's heads, or its rest, with dots and ledger line. */
 export function drawHeads(pen: Pen, note: PlacedNote, bassDrum: number | null): void {
-  const isFaint = (drum: number | null): boolean =>
-    bassDrum !== null && drum !== null && drum !== bassDrum;
   const role = note.event.rest ? 'rest' : 'head';
   for (const { y, drum, displaced } of note.heads) {
     const left = note.x - note.halfWidth + (displaced ? displacement(note) : 0);
-    pen.faintIf(isFaint(drum)).glyph(role, note.symbol, left, y, note.size);
+    pen.faintIf(isOtherDrum(drum, bassDrum)).glyph(role, note.symbol, left, y, note.size);
     if (y === LEDGER_Y) {
       const right = left + 2 * note.halfWidth + LEDGER_OVERHANG;
       pen.band('ledger', [left - LEDGER_OVERHANG, y], [right, y], THICKNESS.thinLine);
     }
   }
-  if (note.dots > 0) drawDots(pen, note, isFaint);
+  if (note.dots > 0) drawDots(pen, note, bassDrum);
 }

@@ -6,6 +6,7 @@ import { textWidth } from '../text';
 import { graceOffset } from './graces';
 
 export const STICKING_SIZE = 1.85;
+const STICKING_LETTERS = 'RLBrlb';
 const GRACE_SIZE = 1.3;
 /** A grace note has room for one letter. Longer text is set smaller. */
 const GRACE_WIDTH = 0.95;
@@ -36,7 +37,7 @@ export function stickingLeft(note: Note): number {
 }
 
 function hasOutline(text: string): text is GlyphName {
-  return /^[RLB]$/i.test(text);
+  return text.length === 1 && STICKING_LETTERS.includes(text);
 }
 
 /** The usual letters are outlines, which join the line's one path; text costs a node each. */

@@ -1,3 +1,4 @@
+import { noteValue } from '../../music/events';
 import type { Beat } from '../../music/meter';
 import type { MusicEvent, Tuplet } from '../../music/types';
 import { digitGlyphs, type GlyphName, rowWidth } from '../glyphs';
@@ -22,28 +23,37 @@ const LABEL_MARGIN = 0.35;
 const HOOK_LENGTH = 0.65;
 
 /** A bare number fills a plain value, or a dotted one in a compound meter. Others show a ratio. */
-function labelOf({ actual, normal }: Tuplet, isCompound: boolean): GlyphName[] {
+function labelOf({ actual, normal }: Tuplet, beats: Beat[]): GlyphName[] {
   const isUsual =
-    (Number.isInteger(Math.log2(normal)) && normal < actual) || (isCompound && normal % 3 === 0);
+    (Number.isInteger(Math.log2(normal)) && normal < actual) ||
+    (normal % 3 === 0 && beats.every(({ length }) => noteValue(length).dots === 1));
   const number = digitGlyphs('tuplet', actual);
   return isUsual ? number : [...number, 'tupletColon', ...digitGlyphs('tuplet', normal)];
 }
 
-export function bracketsOf(events: MusicEvent[], beats: Beat[]): Bracket[] {
-  const isCompound = beats.every(({ length }) => length % 0.375 === 0);
-  const bracketsIn = (within: Run, depth: number): Bracket[] => {
-    const tuplets = events.map((event) => event.tuplets?.[depth]);
-    const startsAnew = (i: number): boolean =>
-      tuplets[i]?.start ||
-      tuplets[i]?.actual !== tuplets[i - 1]?.actual ||
-      tuplets[i]?.normal !== tuplets[i - 1]?.normal;
-    return runsOf(within, (i) => tuplets[i] !== undefined, startsAnew).flatMap((run) => {
-      const inner = bracketsIn(run, depth + 1);
-      const row = Math.max(0, ...inner.map((bracket) => bracket.row + 1));
-      return [{ ...run, depth, row, label: labelOf(tuplets[run.first]!, isCompound) }, ...inner];
-    });
-  };
-  return bracketsIn(wholeRun(events), 0);
+function continues(last: Tuplet | undefined, next: Tuplet | undefined): boolean {
+  return !!next && !next.start && last?.actual === next.actual && last.normal === next.normal;
+}
+
+export function bracketsOf(
+  events: MusicEvent[],
+  beats: Beat[],
+  within = wholeRun(events),
+  depth = 0,
+): Bracket[] {
+  const brackets: Bracket[] = [];
+  const runs = runsOf(
+    within,
+    (i) => events[i].tuplets?.[depth] !== undefined,
+    (i) => !continues(events[i - 1].tuplets?.[depth], events[i].tuplets?.[depth]),
+  );
+  for (const { first, last } of runs) {
+    const inner = bracketsOf(events, beats, { first, last }, depth + 1);
+    const row = inner.reduce((rows, bracket) => Math.max(rows, bracket.row + 1), 0);
+    const label = labelOf(events[first].tuplets![depth], beats);
+    brackets.push({ first, last, depth, row, label }, ...inner);
+  }
+  return brackets;
 }
 
 /** Whether a bracket starts or ends just before this note. */
