@@ -1,5 +1,5 @@
 import type { Lanes } from './lanes';
-import { type LinePlan, type PlacedMeasure, planLine } from './linePlan';
+import { type LinePlan, planLine } from './linePlan';
 import { drawArticulations } from './marks/articulations';
 import { drawBeams } from './marks/beams';
 import { CAPTION_ROW_HEIGHT } from './marks/captions';
@@ -13,11 +13,12 @@ import { drawStem } from './marks/stems';
 import { drawSticking } from './marks/sticking';
 import { drawTies, isTiedInto } from './marks/ties';
 import { drawTuplet } from './marks/tuplets';
+import type { MeasurePlan } from './measurePlan';
 import { STAFF_HEIGHT } from './metrics';
 import { Pen } from './pen';
 import type { EngravedLine, Page } from './types';
 
-function drawRhythm(pen: Pen, measure: PlacedMeasure, lanes: Lanes, bassDrum: number | null): void {
+function drawRhythm(pen: Pen, measure: MeasurePlan, lanes: Lanes, bassDrum: number | null): void {
   const { notes, spacing, brackets, beamGroups } = measure;
   for (const note of notes) {
     const ink = pen.faintIf(note.faint);

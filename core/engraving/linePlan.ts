@@ -1,4 +1,5 @@
 import { isPlayedOn } from '../music/kit';
+import type { Part } from '../music/types';
 import { sum } from '../statistics';
 import { type Lanes, lanesOf } from './lanes';
 import { placeCaptions, type PlacedCaption } from './marks/captions';
@@ -8,19 +9,15 @@ import { lowestTip } from './marks/stems';
 import { isTiedInto, TIE_DEPTH } from './marks/ties';
 import { type MeasurePlan, planMeasure } from './measurePlan';
 import { BEAM_PITCH, LOWEST_BEAM, STAFF_HEIGHT } from './metrics';
-import type { NoteLine, PlacedNote } from './notes';
+import type { NoteLine } from './notes';
 
 import { gapsAt, stretchToFill } from './spacing';
-import type { EngravedMeasure, Page, PageLine } from './types';
-
-export interface PlacedMeasure extends MeasurePlan, EngravedMeasure {
-  notes: PlacedNote[];
-}
+import type { Page, PageLine } from './types';
 
 /** A line at full size. Times `scale`, it fits its place on the page. */
 export interface LinePlan {
   scale: number;
-  measures: PlacedMeasure[];
+  measures: MeasurePlan[];
   noteLine: NoteLine;
   captions: PlacedCaption[];
   lanes: Lanes;
@@ -30,33 +27,34 @@ export interface LinePlan {
 const SCALE_STEP = 0.98;
 
 /** The part of a line's width that does not stretch. */
-function fixedWidth(plans: MeasurePlan[]): number {
-  return CLEF_WIDTH + sum(plans.map(({ indent, barlineWidth }) => indent + barlineWidth));
+function fixedWidth(measures: MeasurePlan[]): number {
+  return CLEF_WIDTH + sum(measures.map(({ indent, barlineWidth }) => indent + barlineWidth));
 }
 
-/** Writes its place on each measure and note, since copies of them are slow to make. */
-function justify(plans: MeasurePlan[], width: number, bassDrum: number | null): PlacedMeasure[] {
-  const spacings = plans.map(({ spacing }) => spacing);
-  const stretch = stretchToFill(spacings, width - fixedWidth(plans));
+/** Gives each measure and note its place on a line of this width. */
+function justify(measures: MeasurePlan[], width: number, bassDrum: number | null): void {
+  const spacings = measures.map(({ spacing }) => spacing);
+  const stretch = stretchToFill(spacings, width - fixedWidth(measures));
   let x = CLEF_WIDTH;
-  return plans.map((plan) => {
-    const left = x;
-    const gaps = gapsAt(plan.spacing, stretch);
-    x += plan.indent;
-    const notes = plan.notes.map((note, i) => {
-      const followsSign = i === 0 && (plan === plans[0] || plan.showsMeter);
-      const faint = !isPlayedOn(note.event, bassDrum);
-      const placed = Object.assign(note, { x, endX: x + gaps[i], followsSign, faint });
-      x = placed.endX;
-      return placed;
+  for (const measure of measures) {
+    const gaps = gapsAt(measure.spacing, stretch);
+    measure.left = x;
+    x += measure.indent;
+    measure.notes.forEach((note, i) => {
+      note.x = x;
+      x += gaps[i];
+      note.endX = x;
+      note.followsSign = i === 0 && (measure === measures[0] || measure.showsMeter);
+      note.faint = !isPlayedOn(note.event, bassDrum);
     });
-    x += plan.barlineWidth;
-    return Object.assign(plan, { notes, left, right: x, eventXs: notes.map((note) => note.x) });
-  });
+    x += measure.barlineWidth;
+    measure.right = x;
+    measure.eventXs = measure.notes.map((note) => note.x);
+  }
 }
 
 /** One height for all of a line's beams, which clears every note and grace note under them. */
-function notesTop({ notes }: NoteLine): number {
+function topOf({ notes }: NoteLine): number {
   return notes.reduce((top, note, i) => {
     const beams = Math.max(note.beams, notes[i - 1]?.beams ?? 0);
     const overGraces = note.graceYs.length > 0 ? gracesTop(note) - beams * BEAM_PITCH : top;
@@ -64,39 +62,36 @@ function notesTop({ notes }: NoteLine): number {
   }, LOWEST_BEAM);
 }
 
-function notesBottom(line: NoteLine): number {
+function bottomOf(line: NoteLine): number {
   return line.notes.reduce((bottom, note, i) => {
     const tie = isTiedInto(line, i) || isTiedInto(line, i + 1) ? TIE_DEPTH : 0;
     return Math.max(bottom, note.bottom + tie, note.graceYs.length > 0 ? gracesBottom(note) : 0);
   }, STAFF_HEIGHT);
 }
 
+function noteLineOf(measures: MeasurePlan[], part: Part, line: PageLine): NoteLine {
+  const notes = measures.flatMap((measure) => measure.notes);
+  const before = part.measures[line.firstIndex - 1]?.events.slice(-1)[0];
+  const after = part.measures[line.lastIndex + 1]?.events[0];
+  return { notes, eventAt: (i) => (i < 0 ? before : i < notes.length ? notes[i].event : after) };
+}
+
 /** Sets a line at the largest size at which it fits: tighter spacing comes before a smaller staff. */
 export function planLine(page: Page, line: PageLine): LinePlan {
   const offset = page.measures[0].index;
-  const plans = page.measures
+  const measures = page.measures
     .slice(line.firstIndex - offset, line.lastIndex - offset + 1)
     .map((shown) => planMeasure(shown, page.part));
-  const before = page.part.measures[line.firstIndex - 1]?.events.slice(-1)[0];
-  const after = page.part.measures[line.lastIndex + 1]?.events[0];
-  const minWidth = fixedWidth(plans) + sum(plans.map(({ spacing }) => sum(spacing.minGaps)));
+  const noteLine = noteLineOf(measures, page.part, line);
+  const notesTop = topOf(noteLine);
+  const notesBottom = bottomOf(noteLine);
+  const minWidth = fixedWidth(measures) + sum(measures.map(({ spacing }) => sum(spacing.minGaps)));
   const stepsForWidth = Math.ceil(Math.log(page.width / minWidth) / Math.log(SCALE_STEP));
   for (let steps = Math.max(0, stepsForWidth); ; steps++) {
     const scale = SCALE_STEP ** steps;
-    const measures = justify(plans, page.width / scale, page.bassDrum);
-    const notes = measures.flatMap((measure) => measure.notes);
-    const noteLine: NoteLine = {
-      notes,
-      eventAt: (i) => (i < 0 ? before : (notes[i]?.event ?? after)),
-    };
+    justify(measures, page.width / scale, page.bassDrum);
     const captions = placeCaptions(measures, page.width / scale);
-    const lanes = lanesOf({
-      measures,
-      captions,
-      notesTop: notesTop(noteLine),
-      notesBottom: notesBottom(noteLine),
-      scale,
-    });
+    const lanes = lanesOf({ measures, captions, notesTop, notesBottom, scale });
     const isTooTall = (lanes.bottom - lanes.top) * scale > line.height;
     if (!isTooTall) return { scale, measures, noteLine, captions, lanes };
   }

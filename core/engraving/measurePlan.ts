@@ -6,10 +6,10 @@ import { barlineWidth, meterWidth } from './marks/staff';
 import { bracketsOf } from './marks/tuplets';
 import { type Note, notesOf } from './notes';
 import { type Spacing, spacingOf } from './spacing';
-import type { PageMeasure } from './types';
+import type { EngravedMeasure, PageMeasure } from './types';
 
-/** All that is known of a measure before it has a place on a line. */
-export interface MeasurePlan extends PageMeasure, Grouping {
+/** How a measure is written. Its place is set when its line is justified. */
+export interface MeasurePlan extends PageMeasure, Grouping, EngravedMeasure {
   notes: Note[];
   spacing: Spacing;
   /** From its left edge to the first head's centre. */
@@ -41,5 +41,8 @@ export function planMeasure(
     spacing,
     indent: (showsMeter ? meterWidth(measure.timeSig) : numberIndent(label)) + spacing.indent,
     barlineWidth: barlineWidth(part.measures[index + 1]),
+    left: 0,
+    right: 0,
+    eventXs: [],
   };
 }

@@ -34,9 +34,8 @@ export interface Note {
   dots: number;
   /** A rest for the whole measure. */
   fillsMeasure: boolean;
-}
 
-export interface PlacedNote extends Note {
+  // The rest is set when its line is justified.
   x: number;
   /** Where its time ends: at the next head, or at the barline. */
   endX: number;
@@ -47,7 +46,7 @@ export interface PlacedNote extends Note {
 
 /** A line's notes, for the marks that run from one to another. */
 export interface NoteLine {
-  notes: PlacedNote[];
+  notes: Note[];
   /** Also knows the events just before and after the line. */
   eventAt: (index: number) => MusicEvent | undefined;
 }
@@ -110,6 +109,10 @@ export function noteOf(event: MusicEvent, part: Part, fillsMeasure = false): Not
     isBeamed: false,
     dots: value.dots,
     fillsMeasure,
+    x: 0,
+    endX: 0,
+    followsSign: false,
+    faint: false,
   };
 }
 

@@ -19,14 +19,16 @@ function escaped(text: string): string {
 }
 
 function lineSvg(shapes: Shape[], top: number): string {
-  const layers = layersOf(shapes).map(({ faint, d, texts }) => {
-    const words = texts.map(
-      ({ text, x, y, size }) =>
-        `<text x="${x.toFixed(2)}" y="${y.toFixed(2)}" font-size="${size.toFixed(2)}">${escaped(text)}</text>`,
-    );
-    return `<g fill="${faint ? LIGHT.inkFaint : LIGHT.ink}"><path d="${d}"/>${words.join('')}</g>`;
-  });
-  return `<g transform="translate(${MARGIN_SPACES} ${top.toFixed(3)})">${layers.join('')}</g>`;
+  let svg = `<g transform="translate(${MARGIN_SPACES} ${top.toFixed(3)})">`;
+  for (const { faint, d, texts } of layersOf(shapes)) {
+    svg += `<g fill="${faint ? LIGHT.inkFaint : LIGHT.ink}"><path d="${d}"/>`;
+    for (const { text, x, y, size } of texts) {
+      const place = `x="${x.toFixed(2)}" y="${y.toFixed(2)}" font-size="${size.toFixed(2)}"`;
+      svg += `<text ${place}>${escaped(text)}</text>`;
+    }
+    svg += '</g>';
+  }
+  return `${svg}</g>`;
 }
 
 /** A page as one SVG picture. */

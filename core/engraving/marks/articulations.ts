@@ -1,6 +1,6 @@
 import type { MusicEvent } from '../../music/types';
 import { type GlyphName, glyphOf } from '../glyphs';
-import type { PlacedNote } from '../notes';
+import type { Note } from '../notes';
 import type { Pen } from '../pen';
 
 // Each with the gap above it.
@@ -21,7 +21,7 @@ function drawCentred(pen: Pen, name: GlyphName, x: number, baseline: number): vo
   pen.glyph('articulation', name, x - glyphOf(name).right / 2, baseline);
 }
 
-export function drawArticulations(pen: Pen, { event, x }: PlacedNote, baseline: number): void {
+export function drawArticulations(pen: Pen, { event, x }: Note, baseline: number): void {
   const { rest, accent, marcato, tenuto } = event;
   if (rest) return;
   const isAccented = accent || marcato;

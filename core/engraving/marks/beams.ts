@@ -2,7 +2,7 @@ import type { Beat } from '../../music/meter';
 import { exact } from '../../music/quarters';
 import { lastIndexAtOrBefore } from '../../sorted';
 import { BEAM_PITCH, THICKNESS } from '../metrics';
-import type { Note, PlacedNote } from '../notes';
+import type { Note } from '../notes';
 import type { Pen } from '../pen';
 import { type Run, runsOf, wholeRun } from '../runs';
 import { stemX } from './stems';
@@ -61,13 +61,13 @@ function drawBeam(pen: Pen, fromX: number, toX: number, y: number): void {
   pen.rectangle('beam', left, y, Math.abs(toX - fromX) + THICKNESS.stem, THICKNESS.beam);
 }
 
-function drawPartialBeam(pen: Pen, note: PlacedNote, neighbour: PlacedNote, y: number): void {
+function drawPartialBeam(pen: Pen, note: Note, neighbour: Note, y: number): void {
   const distance = stemX(neighbour) - stemX(note);
   const length = Math.min(PARTIAL_BEAM_LENGTH, 0.43 * Math.abs(distance));
   drawBeam(pen, stemX(note), stemX(note) + Math.sign(distance) * length, y);
 }
 
-export function drawBeams(pen: Pen, notes: PlacedNote[], grouping: Grouping, beamY: number): void {
+export function drawBeams(pen: Pen, notes: Note[], grouping: Grouping, beamY: number): void {
   const drawLevel = (run: Run, parent: Run, level: number): void => {
     const { first, last } = run;
     const y = beamY + (level - 1) * BEAM_PITCH;

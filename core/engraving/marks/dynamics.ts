@@ -1,6 +1,6 @@
 import type { MusicEvent } from '../../music/types';
 import { type GlyphName, glyphOf } from '../glyphs';
-import type { PlacedNote } from '../notes';
+import type { Note } from '../notes';
 import type { Pen } from '../pen';
 import { textWidth } from '../text';
 
@@ -42,7 +42,7 @@ export function dynamicHalfWidth({ dynamic }: MusicEvent): number {
   );
 }
 
-export function drawDynamic(pen: Pen, { event, x }: PlacedNote, baseline: number): void {
+export function drawDynamic(pen: Pen, { event, x }: Note, baseline: number): void {
   const { dynamic } = event;
   if (!dynamic) return;
   const left = x - dynamicHalfWidth(event);

@@ -1,6 +1,6 @@
 import { glyphOf } from '../glyphs';
 import { BEAM_PITCH, THICKNESS } from '../metrics';
-import type { Note, PlacedNote } from '../notes';
+import type { Note } from '../notes';
 import type { Pen } from '../pen';
 import { headsLeft } from './heads';
 
@@ -33,7 +33,7 @@ export function gracesBottom({ graceYs, bottom }: Note): number {
 }
 
 /** One grace note is a slashed eighth; more are beamed sixteenths. */
-export function drawGraces(pen: Pen, note: PlacedNote, isTiedTo: boolean): void {
+export function drawGraces(pen: Pen, note: Note, isTiedTo: boolean): void {
   const { graceYs } = note;
   if (graceYs.length === 0) return;
   const tip = gracesTop(note);

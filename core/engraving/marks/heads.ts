@@ -1,5 +1,5 @@
 import { THICKNESS } from '../metrics';
-import type { Note, PlacedNote } from '../notes';
+import type { Note } from '../notes';
 import type { Pen } from '../pen';
 
 const DOT_GAP = 0.3;
@@ -33,7 +33,7 @@ function isOtherDrum(drum: number | null, bassDrum: number | null): boolean {
 }
 
 /** A dot sits in the space of its head, or above its line. Heads a step apart may share one. */
-function drawDots(pen: Pen, note: PlacedNote, bassDrum: number | null): void {
+function drawDots(pen: Pen, note: Note, bassDrum: number | null): void {
   const left = note.x + headsRight(note) + DOT_GAP;
   let y = Infinity;
   for (const head of note.heads) {
@@ -49,7 +49,7 @@ function drawDots(pen: Pen, note: PlacedNote, bassDrum: number | null): void {
 }
 
 /** A note's heads, or its rest, with dots and ledger line. */
-export function drawHeads(pen: Pen, note: PlacedNote, bassDrum: number | null): void {
+export function drawHeads(pen: Pen, note: Note, bassDrum: number | null): void {
   const role = note.event.rest ? 'rest' : 'head';
   for (const { y, drum, displaced } of note.heads) {
     const left = note.x - note.halfWidth + (displaced ? displacement(note) : 0);

@@ -1,6 +1,6 @@
 import { type GlyphName, glyphOf } from '../glyphs';
 import { BEAM_PITCH, THICKNESS } from '../metrics';
-import type { Note, PlacedNote } from '../notes';
+import type { Note } from '../notes';
 import type { Pen } from '../pen';
 
 const FLAGS: GlyphName[] = [
@@ -22,7 +22,7 @@ const ROLL_MARGIN = 0.28;
 /** Less than a slash's own reach: its thin end may use some of the clearance between notes. */
 const ROLL_REACH = 0.4;
 
-export function stemX({ x, halfWidth }: PlacedNote): number {
+export function stemX({ x, halfWidth }: Note): number {
   return x + halfWidth - THICKNESS.stem / 2;
 }
 
@@ -73,7 +73,7 @@ function drawRoll(pen: Pen, { event }: Note, x: number, centreY: number): void {
 }
 
 /** A note's stem, with its flag and its roll. */
-export function drawStem(pen: Pen, note: PlacedNote, beamY: number): void {
+export function drawStem(pen: Pen, note: Note, beamY: number): void {
   if (note.event.rest) return;
   const tip = note.isBeamed ? beamY : lowestTip(note);
   const rollY = (tip + beamsDepth(note) + note.top) / 2;

@@ -1,6 +1,6 @@
 import type { MusicEvent } from '../../music/types';
 import { type GlyphName, SPACES_PER_EM } from '../glyphs';
-import type { Note, PlacedNote } from '../notes';
+import type { Note } from '../notes';
 import type { Pen } from '../pen';
 import { textWidth } from '../text';
 import { graceOffset } from './graces';
@@ -47,7 +47,7 @@ function drawCentred(pen: Pen, text: string, x: number, baseline: number, size: 
   else if (text) pen.text('sticking', text, left, baseline, size);
 }
 
-export function drawSticking(pen: Pen, note: PlacedNote, baseline: number): void {
+export function drawSticking(pen: Pen, note: Note, baseline: number): void {
   note.event.graces?.forEach(({ stickingText = '' }, i) => {
     const size = Math.min(GRACE_SIZE, GRACE_WIDTH / textWidth(stickingText, 1));
     drawCentred(pen, stickingText, note.x - graceLetterOffset(note, i), baseline, size);

@@ -1,5 +1,5 @@
 import { clamp } from '../../statistics';
-import type { NoteLine, PlacedNote } from '../notes';
+import type { Note, NoteLine } from '../notes';
 import type { Pen } from '../pen';
 import { gracesLeft } from './graces';
 import { dotsRight, headsLeft } from './heads';
@@ -19,12 +19,12 @@ export function isTiedInto({ eventAt }: NoteLine, index: number): boolean {
 }
 
 /** The underside of a head, counted from the lowest. */
-function tieY({ heads, bottom }: PlacedNote, index: number): number {
+function tieY({ heads, bottom }: Note, index: number): number {
   return bottom + heads[index].y - heads[0].y;
 }
 
 /** A level tie passes under dots, flags and grace notes. Any other keeps clear of them. */
-function span(from: PlacedNote, to: PlacedNote): [left: number, right: number] {
+function span(from: Note, to: Note): [left: number, right: number] {
   const isLevel = from.heads.length === 1 && to.heads.length === 1 && from.bottom === to.bottom;
   const isUnderGraces = isLevel && to.graceYs.every((y) => y <= to.heads[0].y);
   return [
@@ -33,7 +33,7 @@ function span(from: PlacedNote, to: PlacedNote): [left: number, right: number] {
   ];
 }
 
-function drawTie(pen: Pen, from: PlacedNote, to: PlacedNote, left: number, right: number): void {
+function drawTie(pen: Pen, from: Note, to: Note, left: number, right: number): void {
   const sag = clamp(0.3 + (right - left) / 12, MIN_SAG, TIE_DEPTH);
   for (let i = 0; i < Math.min(from.heads.length, to.heads.length); i++) {
     pen.faintIf(from.faint).arc('tie', [left, tieY(from, i)], [right, tieY(to, i)], sag);

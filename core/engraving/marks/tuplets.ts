@@ -3,7 +3,7 @@ import type { Beat } from '../../music/meter';
 import type { MusicEvent, Tuplet } from '../../music/types';
 import { digitGlyphs, type GlyphName, rowWidth } from '../glyphs';
 import { THICKNESS } from '../metrics';
-import type { PlacedNote } from '../notes';
+import type { Note } from '../notes';
 import type { Pen } from '../pen';
 import { type Run, runsOf, wholeRun } from '../runs';
 import { stemX } from './stems';
@@ -75,7 +75,7 @@ function drawArm(pen: Pen, hookX: number, innerX: number, y: number): void {
 export function drawTuplet(
   pen: Pen,
   bracket: Bracket,
-  notes: PlacedNote[],
+  notes: Note[],
   beamGroups: Run[],
   lowestBaseline: number,
 ): void {

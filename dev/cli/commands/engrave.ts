@@ -23,7 +23,7 @@ export async function run(args: string[]): Promise<void> {
     throw new Error(`--width is from ${MIN_WIDTH_SPACES} to ${MAX_WIDTH_SPACES} staff spaces.`);
   }
   const { parts } = await readPiece(positionals[0]);
-  const part = parts.find(({ drum }) => drum === values.drum);
+  const part = parts.find(({ drum }) => drum === values.drum?.toLowerCase());
   if (!part) {
     const drums = [...new Set(parts.map(({ drum }) => drum))];
     throw new Error(`The piece has no ${values.drum} part. Choose from ${drums.join(', ')}.`);
