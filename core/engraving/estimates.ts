@@ -26,6 +26,8 @@ const BARLINE_ROOM = 1.9;
 const SLASH_ROOM = 0.4;
 /** Enough that the sticking reads with its own staff, and not with the next line's accents. */
 const BETWEEN_LINES = 1.6;
+/** Android draws each line as one bitmap, so a great stack of text makes its line smaller. */
+const MAX_LINE_HEIGHT = 48;
 
 function easyGap(event: MusicEvent, part: Part): number {
   const least = !event.rest && isUnison(event, part) ? EASY_UNISON_GAP : EASY_GAP;
@@ -86,5 +88,5 @@ export function estimateLineHeight(measures: MeasureEstimate[], part: Part, widt
     notesBottom: STAFF_HEIGHT,
     scale: 1,
   });
-  return bottom - top + BETWEEN_LINES;
+  return Math.min(bottom - top + BETWEEN_LINES, MAX_LINE_HEIGHT);
 }

@@ -19,7 +19,7 @@ export const DYNAMIC_DESCENT = 0.65;
 const WORD_SIZE = 1.7;
 /** The italic letters lean out past their advance. */
 const OVERHANG = 0.57;
-const DOUBLE_F_KERNING = -0.46;
+const KERNING_AFTER_F = -0.46;
 
 function isSymbol(dynamic: string): boolean {
   return /^[pmfrszn]+$/.test(dynamic);
@@ -29,7 +29,7 @@ function isSymbol(dynamic: string): boolean {
 function letterStops(dynamic: string): number[] {
   const stops = [OVERHANG];
   [...dynamic].forEach((letter, i) => {
-    const kerning = dynamic.startsWith('ff', i) ? DOUBLE_F_KERNING : 0;
+    const kerning = letter === 'f' && i < dynamic.length - 1 ? KERNING_AFTER_F : 0;
     stops.push(stops[i] + glyphOf(LETTERS[letter]).advance + kerning);
   });
   return stops;

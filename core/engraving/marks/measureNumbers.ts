@@ -3,6 +3,8 @@ import { textWidth } from '../text';
 
 export const NUMBER_SIZE = 1.45;
 const BASELINE = -0.85;
+/** Files number a pickup, but a printed part does not show it. */
+const PICKUP_NUMBER = '0';
 /** Three digits. */
 const MAX_WIDTH = 2.7;
 /** The notes always leave this much clear on each side of a barline. */
@@ -21,7 +23,7 @@ export function numberIndent(label: string): number {
 
 /** `barlineX` is 0 at the start of a line. */
 export function drawMeasureNumber(pen: Pen, label: string, barlineX: number): void {
-  if (!fitsOverBarline(label)) return;
+  if (label === PICKUP_NUMBER || !fitsOverBarline(label)) return;
   const overhang = Math.min(textWidth(label, NUMBER_SIZE) / 2, CLEAR_BESIDE_BARLINE, barlineX);
   pen.text('measureNumber', label, barlineX - overhang, BASELINE, NUMBER_SIZE);
 }
