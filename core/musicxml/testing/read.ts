@@ -6,7 +6,7 @@ import { importedMusic } from '../source';
 import { snareXml } from './xml';
 
 export const read = (file, name = 'lick.musicxml', options) =>
-  readScore(Uint8Array.from(Buffer.from(file)), name, options);
+  readScore(new Uint8Array(Buffer.from(file)), name, options);
 
 /** Imports with every suggestion accepted. The music has passed the schema; the rest is of its first part. */
 export async function importFile(file) {
