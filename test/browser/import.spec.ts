@@ -52,7 +52,7 @@ test('a band score comes in as the user maps it, and its revision is mapped the 
   await button(page, 'Close').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Opener');
   await button(page, 'Back').click();
-  await button(page, 'Stay').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Add to library').click();
 
   await replaceFromFile(page, bandScore(3));

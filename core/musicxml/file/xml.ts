@@ -25,6 +25,10 @@ export const PARSER_OPTIONS: X2jOptions = {
   jPath: false,
 };
 
+// Half of a file says only how it looks, and the parser would read that one character at a time.
+const LAYOUT = / (?:default|relative)-[xy]="[-.\d]*"|<(stem|syllabic|volume|pan)>[-.\w]*<\/\1>/g;
+const INDENTATION = />\s+</g;
+
 const parser = new XMLParser(PARSER_OPTIONS);
 const NO_ATTRIBUTES: XmlElement['attributes'] = {};
 
@@ -42,7 +46,7 @@ function toElement(name: string, nodes: ParsedNode[], attributes = NO_ATTRIBUTES
 
 /** Parses a run of whole elements, which become the children of the result. */
 export function parseSlice(xml: string): XmlElement {
-  const wrapped = `<slice>${xml}</slice>`;
+  const wrapped = `<slice>${xml.replace(LAYOUT, '').replace(INDENTATION, '><')}</slice>`;
   const verdict = XMLValidator.validate(wrapped);
   if (verdict !== true) throw damaged(tidy(verdict.err.msg));
   try {

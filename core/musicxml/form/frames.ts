@@ -7,15 +7,13 @@ import { ROUNDING_GRID } from '../voice/rounding';
 import type { WrittenMeasure } from '../written/types';
 import { groupingFromBeams } from './grouping';
 
+const WHOLE_REST = 4;
+
 /** As long as its longest part. A lone rest fills any measure, whatever length the file gives it. */
 function lengthOf(stack: WrittenMeasure[], mayBePickup: boolean): number {
   const full = meterLength(stack[0].meter.timeSig);
-  const longest = (measures: WrittenMeasure[]): number =>
-    Math.max(0, ...measures.map(({ length }) => length));
-  const length =
-    longest(stack.filter(({ notes, rests }) => notes.length > 0 || rests.length > 1)) ||
-    (mayBePickup && Math.min(full, longest(stack))) ||
-    full;
+  const counts = ({ notes, rests, length }: WrittenMeasure): boolean => notes.length > 0 || rests.length > 1 || (mayBePickup && length < Math.min(full, WHOLE_REST));
+const length = Math.max(0, ...stack.filter(counts).map((measure) => measure.length)) || full;
   if (length > MAX_MEASURE_QUARTERS) {
     throw badMeasure(
       stack[0].number,

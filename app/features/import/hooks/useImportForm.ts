@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { useLeaveGuard } from '@/app/features/editor/hooks/useLeaveGuard';
 import { useStack } from '@/app/navigation/routes';
 import { titleSchema } from '@/core/music/schema';
 import type { Music, PartChoice, Piece } from '@/core/music/types';
@@ -50,18 +50,8 @@ export function useImportForm(score: ReadScore, replaced: Piece | null): ImportF
     },
   });
 
-  usePreventRemove(form.formState.isDirty && savedId === null, async ({ data }) => {
-    const leaves = await ask({
-      title: 'Leave without importing?',
-      message: 'The title and the parts that you set here will be lost.',
-      confirmLabel: 'Leave',
-      cancelLabel: 'Stay',
-      destructive: true,
-    });
-    if (leaves) stack.dispatch(data.action);
-  });
-
-  // In an effect, so that the question above is switched off first.
+  useLeaveGuard(form.formState.isDirty && savedId === null);
+  // In an effect, so that the guard is off before the screen leaves.
   useEffect(() => {
     if (savedId !== null) stack.replace('Editor', { pieceId: savedId });
   }, [savedId, stack]);
