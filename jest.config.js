@@ -3,7 +3,7 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/.build', '<rootDir>/dist', '<rootDir>/functions/lib'],
 };
 
-const ES_MODULES = '@exodus/bytes|encoding-sniffer';
+const ES_MODULES = '@exodus/bytes|@nodable/entities|encoding-sniffer';
 const UNCOMPILED = `(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@?firebase|${ES_MODULES}`;
 
 const phone = (platform, testMatch) => ({

@@ -1,3 +1,4 @@
+import { EntityDecoder } from '@nodable/entities';
 import { type X2jOptions, XMLParser, XMLValidator } from 'fast-xml-parser';
 import { damaged } from '../importError';
 import { tidy } from '../text';
@@ -20,8 +21,8 @@ export const PARSER_OPTIONS: X2jOptions = {
   attributeNamePrefix: '',
   ignorePiTags: true,
   parseTagValue: false,
-  // Also turns on numeric references, such as &#233;.
-  htmlEntities: true,
+  // The default one leaves numeric references, such as &#233;, as they are.
+  entityDecoder: new EntityDecoder(),
   jPath: false,
 };
 

@@ -12,8 +12,9 @@ const WHOLE_REST = 4;
 /** As long as its longest part. A lone rest fills any measure, whatever length the file gives it. */
 function lengthOf(stack: WrittenMeasure[], mayBePickup: boolean): number {
   const full = meterLength(stack[0].meter.timeSig);
-  const counts = ({ notes, rests, length }: WrittenMeasure): boolean => notes.length > 0 || rests.length > 1 || (mayBePickup && length < Math.min(full, WHOLE_REST));
-const length = Math.max(0, ...stack.filter(counts).map((measure) => measure.length)) || full;
+  const counts = ({ notes, rests, length }: WrittenMeasure): boolean =>
+    notes.length > 0 || rests.length > 1 || (mayBePickup && length < Math.min(full, WHOLE_REST));
+  const length = Math.max(0, ...stack.filter(counts).map((measure) => measure.length)) || full;
   if (length > MAX_MEASURE_QUARTERS) {
     throw badMeasure(
       stack[0].number,

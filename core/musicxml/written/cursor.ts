@@ -33,7 +33,9 @@ export class Cursor {
     const quarters = exact(this.inQuarters(duration)) || printedQuarters;
     const error = exact(Math.abs(printedQuarters - quarters));
     const isAsPrinted = printedQuarters > 0 && error < Math.max(1 / this.divisions, ROUNDING);
-    this.beat = exact(this.beat + (isAsPrinted ? printedQuarters : unrounded(quarters) || quarters));
+    this.beat = exact(
+      this.beat + (isAsPrinted ? printedQuarters : unrounded(quarters) || quarters),
+    );
     this.counted = exact(this.counted + quarters);
     if (this.counted > 0) this.beatsByCount.set(this.counted, this.beat);
   }
