@@ -1,13 +1,17 @@
+import { clamp } from '../../statistics';
 import { BANDS, measureBands } from '../signal/bands';
 import { emptySpectrum, type Spectrum } from '../signal/fft';
-import { analyzeFrame, BINS, FRAME, RATE } from '../signal/frames';
+import { analyzeFrame, BINS, FRAME, FRAMES_PER_SECOND, RATE } from '../signal/frames';
 import type { OwnSound } from '../types';
 import { EchoPath } from './echoPath';
 import { Leftovers } from './leftovers';
 import { Reference } from './reference';
 
 /** Sounds that still ring show the old lateness again, so following it in full would overshoot. */
-const DRIFT_STEP = 0.7;
+const LATENESS_STEP = 0.7;
+/** The drift is a mean over the take so far, within these bounds. */
+const LEAST_DRIFT_FRAMES = FRAMES_PER_SECOND;
+const MOST_DRIFT_FRAMES = 8 * FRAMES_PER_SECOND;
 /** This long after a stroke, what the microphone hears is no longer the player. */
 const QUIET_AFTER_SECONDS = 0.15;
 
@@ -18,6 +22,8 @@ export class EchoCanceller {
   private readonly leftovers = new Leftovers();
   private readonly played = emptySpectrum(BINS);
   private readonly leftPowers = new Float64Array(BANDS);
+  private frames = 0;
+  private driftPerFrame = 0;
 
   /** `origin` is the sample at which rep time zero is heard. It follows the clocks as they drift. */
   constructor(
@@ -30,9 +36,11 @@ export class EchoCanceller {
   /** Cleans a frame in place. Returns the band powers up to which it may still be the app's sound. */
   cancel(heard: Spectrum, frameAt: number, restSeconds: number): Float64Array {
     const { reference, path, leftovers, played, leftPowers } = this;
+    this.frames++;
+    this.origin += this.driftPerFrame;
     const sounds = reference.takeSoundsDue((frameAt + FRAME - this.origin) / RATE);
     if (sounds.length > 0) {
-      this.origin += DRIFT_STEP * path.takeLateness();
+      this.followLateness(path.takeLateness());
       for (const sound of sounds) reference.mix(sound, this.origin);
     }
     analyzeFrame(reference.frameAt(frameAt), played);
@@ -40,5 +48,12 @@ export class EchoCanceller {
     measureBands(heard, leftPowers);
     leftovers.follow(path, leftPowers, restSeconds > QUIET_AFTER_SECONDS);
     return leftovers.mask;
+  }
+
+  /** Lateness that keeps coming is the clocks' drift, which carries the origin on between sounds. */
+  private followLateness(lateness: number): void {
+    const step = LATENESS_STEP * lateness;
+    this.origin += step;
+    this.driftPerFrame += step / clamp(this.frames, LEAST_DRIFT_FRAMES, MOST_DRIFT_FRAMES);
   }
 }

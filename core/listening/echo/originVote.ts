@@ -1,8 +1,17 @@
+import { RATE } from '../signal/frames';
+
 /** A likeness counts for an origin when it is above this, and against it when below. */
 const NEUTRAL_LIKENESS = 4;
-/** A drum that is struck on every click adds a little each time, so more clicks must show more. */
-const SURE_EVIDENCE = 24;
-const SURE_EVIDENCE_PER_CLICK = 9;
+/** More than noise gives. */
+const SURE_EVIDENCE = 22;
+/**
+ * A drum struck in perfect time adds evidence too: up to this much for each click, and never more
+ * than this many times what the same strokes give to a rival origin, from 1 to 100 ms away.
+ */
+const DRUM_EVIDENCE_PER_CLICK = 9.5;
+const DRUM_EVIDENCE_PER_RIVAL = 3;
+const NEAREST_RIVAL = 0.001 * RATE;
+const FURTHEST_RIVAL = 0.1 * RATE;
 
 interface Candidate {
   origin: number;
@@ -35,7 +44,15 @@ export class OriginVote {
   /** The best candidate, if chance can't explain it. */
   winner(): Candidate | null {
     const best = this.bestBetween(this.first, this.end);
-    return best.evidence >= SURE_EVIDENCE + SURE_EVIDENCE_PER_CLICK * this.clicks ? best : null;
+    const rival = Math.max(
+      this.bestBetween(best.origin - FURTHEST_RIVAL, best.origin - NEAREST_RIVAL).evidence,
+      this.bestBetween(best.origin + NEAREST_RIVAL, best.origin + FURTHEST_RIVAL).evidence,
+    );
+    const fromDrum = Math.min(
+      DRUM_EVIDENCE_PER_CLICK * this.clicks,
+      DRUM_EVIDENCE_PER_RIVAL * rival,
+    );
+    return best.evidence >= SURE_EVIDENCE + fromDrum ? best : null;
   }
 
   bestNear(origin: number, reach: number): Candidate {
