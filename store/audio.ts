@@ -10,7 +10,7 @@ import { audibleRouteOf, latencyOf, routeOf, saveHeadphones, saveLatency } from 
 import { showMessage } from './messages';
 
 /** What the player must see to before scores can be trusted. */
-export type AudioNeed = 'headphonesNamed' | 'calibration' | 'volume' | 'recheck';
+type AudioNeed = 'headphonesNamed' | 'calibration' | 'volume' | 'recheck';
 
 interface Audio {
   /** As the last scored take found it. */

@@ -16,7 +16,7 @@ export type CalibrationFault = TapAlongFault | 'unheard' | 'cutShort';
 
 export type CalibrationOutcome = { route: Route; latencyMs: number } | { fault: CalibrationFault };
 
-export interface CalibrationRun {
+interface CalibrationRun {
   isCountingIn: boolean;
   taps: number;
   /** From 0 to 1. */
@@ -82,9 +82,9 @@ export async function startCalibration(method: CalibrationMethod, kind: RouteKin
   }
 
   function finishTaps(): void {
-    take.stop();
+    const { silent } = take.stop();
     const clicks = timeline.beats.map(({ seconds }) => timeline.startSeconds + seconds);
-    const result = latencyFromTaps(clicks, taps);
+    const result = latencyFromTaps(clicks, silent ? [] : taps);
     finish('fault' in result ? result : { ...result, route: chosen });
   }
 

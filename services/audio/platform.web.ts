@@ -1,6 +1,13 @@
 import { Asset } from 'expo-asset';
+import { takeTurns } from '../storage/turns';
 import { startBrowserMicrophone } from './browserMicrophone';
-import type { AudioDevice, AudioPlatform, DeviceEvents, Microphone } from './platformType';
+import type {
+  AudioDevice,
+  AudioPlatform,
+  DeviceEvents,
+  Microphone,
+  ReadyDevice,
+} from './platformType';
 import { sampleLoader } from './sampleLoader';
 import { type Sampler, samplerOf } from './sampler';
 import { SOUND_FILES } from './soundFiles';
@@ -18,30 +25,33 @@ const loadSounds = sampleLoader(async (name) => {
 function openDevice(events: DeviceEvents): AudioDevice {
   const context = new AudioContext();
   const closing = new AbortController();
+  const inTurn = takeTurns();
   const decodeSounds = sampleLoader(async (name) =>
     context.decodeAudioData(await (await loadSounds())[name].arrayBuffer()),
   );
   let sampler: Sampler | null = null;
   let microphone: Microphone = 'off';
 
+  async function prepare(wantsMicrophone: boolean): Promise<ReadyDevice> {
+    context.onstatechange = null;
+    // Left alone, an iPhone's silent switch would mute the page.
+    if (audioSession && microphone !== 'on') {
+      audioSession.type = wantsMicrophone ? 'play-and-record' : 'playback';
+    }
+    // The context may start only while the tap on Start is fresh.
+    const [buffers] = await Promise.all([decodeSounds(), context.resume()]);
+    sampler ??= samplerOf(context, buffers);
+    if (wantsMicrophone && microphone !== 'on') {
+      microphone = await startBrowserMicrophone(context, events, closing.signal);
+    }
+    context.onstatechange = () => {
+      if (context.state !== 'running') events.onInterrupted('interrupted');
+    };
+    return { sampler, microphone };
+  }
+
   return {
-    async prepare(wantsMicrophone) {
-      context.onstatechange = null;
-      // Left alone, an iPhone's silent switch would mute the page.
-      if (audioSession && microphone !== 'on') {
-        audioSession.type = wantsMicrophone ? 'play-and-record' : 'playback';
-      }
-      // The context may start only while the tap on Start is fresh.
-      const [buffers] = await Promise.all([decodeSounds(), context.resume()]);
-      sampler ??= samplerOf(context, buffers);
-      if (wantsMicrophone && microphone !== 'on') {
-        microphone = await startBrowserMicrophone(context, events, closing.signal);
-      }
-      context.onstatechange = () => {
-        if (context.state !== 'running') events.onInterrupted('interrupted');
-      };
-      return { sampler, microphone };
-    },
+    prepare: (wantsMicrophone) => inTurn('context', () => prepare(wantsMicrophone)),
     close() {
       closing.abort();
       return context.close();

@@ -7,7 +7,7 @@ import { startPlayback } from './scheduler';
 import { type AudioSession, interruptAudioSession } from './session';
 import type { Take, TakeRequest } from './take';
 
-export interface TakeLatency {
+interface TakeLatency {
   /** What strokes are timed with unless the count-in is heard. With neither, none is reported. */
   storedMs: number | null;
   /** What the playhead goes by until the count-in is over. */

@@ -7,7 +7,7 @@ const LEAD_SECONDS = 0.2;
 const LOOKAHEAD_SECONDS = 1.5;
 const TOP_UP_MS = 100;
 
-export interface Playback {
+interface Playback {
   /** Rep time zero, on the sampler's clock. */
   originSeconds: number;
   /** Calls off whatever has not begun. */

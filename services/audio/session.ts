@@ -10,14 +10,14 @@ export interface AudioSession extends ReadyDevice {
   subscribe: (events: SessionEvents) => () => void;
 }
 
-export interface SessionEvents extends DeviceEvents {
+interface SessionEvents extends DeviceEvents {
   /** The device was released, or handed to the next caller. */
   onEnded?: () => void;
 }
 
 const subscribers = new Set<SessionEvents>();
 let device: AudioDevice | null = null;
-let preparing: Promise<unknown> | null = null;
+let requestCount = 0;
 let stopWatching: (() => void) | null = null;
 
 function subscribe(events: SessionEvents): () => void {
@@ -37,7 +37,7 @@ function detach(): SessionEvents[] {
 function closeDevice(): void {
   // A device that the system has already taken away may refuse to close, and needs nothing more.
   device?.close().catch(() => undefined);
-  device = preparing = null;
+  device = null;
 }
 
 /** No clock can be trusted after an interruption, so the next session opens the device afresh. */
@@ -79,29 +79,21 @@ function watchForInterruptions(watched: AudioDevice, output: Output): () => void
 export async function openAudioSession(wantsMicrophone: boolean): Promise<AudioSession | null> {
   for (const { onEnded } of detach()) onEnded?.();
   const opened = (device ??= openDevice());
-  const prepare = async (): Promise<AudioSession> => ({
-    ...(await opened.prepare(wantsMicrophone)),
-    output: await platform.currentOutput(),
-    subscribe,
-  });
-  const prepareIfWanted = (): Promise<AudioSession> | null =>
-    turn === preparing ? prepare() : null;
-  const turn: Promise<AudioSession | null> = Promise.resolve(preparing).then(
-    prepareIfWanted,
-    prepareIfWanted,
-  );
-  preparing = turn;
-
-  const session = await turn.catch((error: unknown) => {
-    if (turn !== preparing) return null;
+  const request = ++requestCount;
+  const isWanted = (): boolean => request === requestCount && opened === device;
+  try {
+    const ready = await opened.prepare(wantsMicrophone);
+    const output = await platform.currentOutput();
+    if (AppState.currentState === 'background') closeDevice();
+    if (!isWanted()) return null;
+    // Watching starts only now, because Android's permission prompt counts as the background.
+    stopWatching = watchForInterruptions(opened, output);
+    return { ...ready, output, subscribe };
+  } catch (error) {
+    if (!isWanted()) return null;
     closeDevice();
     throw error;
-  });
-  if (AppState.currentState === 'background') closeDevice();
-  if (!session || turn !== preparing) return null;
-  // Watching starts only now, because Android's permission prompt counts as the background.
-  stopWatching = watchForInterruptions(opened, session.output);
-  return session;
+  }
 }
 
 export function closeAudioSession(): void {
