@@ -40,10 +40,9 @@ service cloud.firestore {
         && written().hasOnly(fields.concat(['format']));
     }
 
+    // Counts characters as the app does: size() would take an emoji for two.
     function isText(value, least, most) {
-      return value is string
-        && value.size() >= least
-        && value.size() <= most;
+      return value.matches('(?s).{' + string(least) + ',' + string(most) + '}');
     }
 
     function isInt(value, least, most) {

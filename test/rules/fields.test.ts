@@ -16,7 +16,7 @@ describe('a profile', () => {
 
   test('takes whatever the app accepts', async () => {
     const cases = eachOf({
-      displayName: ['é'.repeat(MAX_NAME_LENGTH), '🥁'.repeat(MAX_NAME_LENGTH / 2)],
+      displayName: ['é'.repeat(MAX_NAME_LENGTH), '🥁'.repeat(MAX_NAME_LENGTH)],
       primaryDrum: DRUMS,
       state: [null, ...STATE_CODES],
       tempoStep: [1, MAX_TEMPO_STEP],
