@@ -5,6 +5,7 @@ import { signInLinks } from '../test/emulators/signInLinks';
 import { hasJava, startEmulators, type StopEmulators } from '../test/emulators/start';
 import { TEST_LINE, TEST_LOGINS } from './seed/logins';
 
+const SETTINGS_FILE = '.env.local';
 const CHECK_MAIL_EVERY_MS = 1000;
 
 /** The Auth emulator sends no mail, so the terminal is the inbox. */
@@ -41,7 +42,7 @@ function goWithoutAccounts({ message }: Error): undefined {
 }
 
 async function main(): Promise<void> {
-  if (existsSync('.env')) process.loadEnvFile();
+  if (existsSync(SETTINGS_FILE)) process.loadEnvFile(SETTINGS_FILE);
   const hasRealProject = Boolean(process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID);
   const stopEmulators = hasRealProject ? undefined : await startAccounts().catch(goWithoutAccounts);
 

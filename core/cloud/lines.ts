@@ -5,8 +5,8 @@ import { MAX_NAME_LENGTH } from './users';
 
 export const JOIN_CODE_LENGTH = 6;
 
-/** Leaves out what is misread on a whiteboard: 0 O Q, 1 I L, 2 Z, 5 S, 8 B and V. */
-export const JOIN_CODE_ALPHABET = 'ACDEFGHJKMNPRTUWXY34679';
+/** No look-alikes (0 O Q, 1 I L, 2 Z, 5 S, 8 B), and no vowels to spell a rude word with. */
+export const JOIN_CODE_ALPHABET = 'CDFGHJKMNPRTVWXY34679';
 
 export const lineNameSchema = z
   .string()

@@ -15,6 +15,7 @@ const DEPLOYED_FILES = [
 ];
 
 const READY = 'EMULATORS_READY';
+const FUNCTIONS_LOADED = 'Loaded functions definitions';
 
 // The emulators live as long as this script, which ends with its input. So they shut down in good
 // order however the process that started them ends.
@@ -70,12 +71,12 @@ export async function startEmulators(
   const exited = once(child, 'exit').then(() => (running = false));
 
   const output = (): string => readFileSync(logFile, 'utf8');
-  while (!output().includes(READY)) {
-    if (!running) throw new Error(`The Firebase emulators did not start.\n${output()}`);
-    await sleep(200);
-  }
-  return async () => {
+  while (running && !output().includes(READY)) await sleep(200);
+  const stop = async (): Promise<void> => {
     child.stdin?.end();
     await exited;
   };
+  if (output().includes(READY) && output().includes(FUNCTIONS_LOADED)) return stop;
+  await stop();
+  throw new Error(`The Firebase emulators did not start.\n${output()}`);
 }

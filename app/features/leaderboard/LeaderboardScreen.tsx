@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { type ScreenProps, useStack } from '@/app/navigation/routes';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { type Choice, Segmented } from '@/components/ui/Segmented';
@@ -10,6 +11,7 @@ import type { StateStanding } from '@/core/cloud/stateTotals';
 import type { Period } from '@/services/firebase/leaderboard';
 import { useSession } from '@/store/session';
 import { SignInPrompt } from '../account/SignInPrompt';
+import { queryClient } from '../online/queryClient';
 import { Unloaded } from '../online/Unloaded';
 import { useServerQuery } from '../online/useServerQuery';
 import { StandingRow } from './components/StandingRow';
@@ -19,11 +21,19 @@ const PERIODS: Choice<Period>[] = [
   { value: 'allTime', label: 'All time' },
 ];
 
+function refresh(): Promise<void> {
+  return queryClient.resetQueries({ queryKey: ['standings'] });
+}
+
 export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>): ReactElement {
   const isGuest = useSession((session) => session.isGuest);
   const [period, setPeriod] = useState<Period>('week');
   return (
-    <Screen title="Leaderboard" onBack={navigation.goBack}>
+    <Screen
+      title="Leaderboard"
+      onBack={navigation.goBack}
+      actions={!isGuest && <IconButton icon="refresh" label="Refresh" onPress={refresh} />}
+    >
       {isGuest ? (
         <SignInPrompt icon="podium" message="Sign in, and every rep adds to your state's XP." />
       ) : (

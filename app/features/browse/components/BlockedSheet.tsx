@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/theme';
 import { request } from '../../online/request';
 import { Unloaded } from '../../online/Unloaded';
 import { refreshBlocks, useBlocks } from '../hooks/useBlocks';
@@ -24,20 +26,22 @@ export function BlockedSheet({ onClose }: { onClose: () => void }): ReactElement
               ? "Their music doesn't show in Browse."
               : "You haven't blocked anyone. To do so, open their piece and tap the flag."}
           </Text>
-          {blocks.data.map(({ id, displayName }) => (
-            <Row
-              key={id}
-              title={displayName}
-              action={
-                <Button
-                  kind="secondary"
-                  label="Unblock"
-                  disabled={unblocking.isPending}
-                  onPress={() => unblocking.mutate(id)}
-                />
-              }
-            />
-          ))}
+          <View style={styles.rows}>
+            {blocks.data.map(({ id, displayName }) => (
+              <Row
+                key={id}
+                title={displayName}
+                action={
+                  <Button
+                    kind="secondary"
+                    label="Unblock"
+                    disabled={unblocking.isPending}
+                    onPress={() => unblocking.mutate(id)}
+                  />
+                }
+              />
+            ))}
+          </View>
         </>
       ) : (
         <Unloaded subject="the list" queries={[blocks]} />
@@ -45,3 +49,5 @@ export function BlockedSheet({ onClose }: { onClose: () => void }): ReactElement
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ rows: { marginHorizontal: -space.md, gap: space.sm } });

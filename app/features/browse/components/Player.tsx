@@ -26,7 +26,7 @@ export function Player({ piece: { music, authorName } }: { piece: SharedPiece })
       <View style={styles.controls}>
         <View style={styles.about}>
           <Text variant="bodyMedium" tone="textMuted" style={styles.words}>
-            {`${plural(part.measures.length, 'measure')} · ${music.defaultTempo} BPM\nShared by ${authorName}`}
+            {`${part.name} · ${plural(part.measures.length, 'measure')} · ${music.defaultTempo} BPM\nShared by ${authorName}`}
           </Text>
           <IconButton
             filled
@@ -35,16 +35,18 @@ export function Player({ piece: { music, authorName } }: { piece: SharedPiece })
             onPress={isPlaying ? stop : () => playFrom(0)}
           />
         </View>
-        <ScrollView horizontal contentContainerStyle={styles.grow}>
-          <View style={styles.grow}>
-            <Segmented
-              label="Part"
-              choices={music.parts.map(({ id, name }) => ({ value: id, label: name }))}
-              value={part.id}
-              onChange={setPartId}
-            />
-          </View>
-        </ScrollView>
+        {music.parts.length > 1 && (
+          <ScrollView horizontal contentContainerStyle={styles.grow}>
+            <View style={styles.grow}>
+              <Segmented
+                label="Part"
+                choices={music.parts.map(({ id, name }) => ({ value: id, label: name }))}
+                value={part.id}
+                onChange={setPartId}
+              />
+            </View>
+          </ScrollView>
+        )}
       </View>
       <Paper>
         {(size) => (
