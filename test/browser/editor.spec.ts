@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { showFile } from '../../dev/bench/import/showFile';
 import { button, openAsGuest, tab } from './support/app';
 import {
   makePiece,
@@ -10,6 +11,8 @@ import {
   tapOut,
   toggle,
 } from './support/editing';
+import { importPiece } from './support/importing';
+import { storedRecords } from './support/records';
 
 const slotNames = (page) => slots(page).evaluateAll((all) => all.map((slot) => slot.ariaLabel));
 const titleField = (page) => page.getByRole('textbox', { name: 'Title' });
@@ -118,6 +121,18 @@ test('a piece that changed in another tab is kept beside the one being saved', a
   await saveAndLeave(page);
   await expect(pieceRow(page, 'Opener, mine')).toBeVisible();
   await expect(pieceRow(page, 'Opener, theirs')).toBeVisible();
+});
+
+test('an imported piece is saved unchanged, and Practice is one tap away', async ({ page }) => {
+  await importPiece(page, showFile(2));
+  const imported = await storedRecords(page);
+  await slots(page).last().click();
+  await button(page, 'Saved').click();
+  expect(await storedRecords(page)).toEqual(imported);
+
+  await button(page, 'Add measure').click();
+  await button(page, 'Practice').click();
+  await expect(button(page, 'Measure 1a')).toBeVisible();
 });
 
 test('Delete piece asks once, and empties the Library', async ({ page }) => {

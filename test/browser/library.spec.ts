@@ -11,6 +11,16 @@ test('acceptance 1: an empty Library offers Import and New piece', async ({ page
   await expect(button(page, 'New piece')).toBeVisible();
 });
 
+test('acceptance 2: a new piece of four snare measures opens in Practice', async ({ page }) => {
+  await makePiece(page, 'Lot lick', 4);
+  await pieceRow(page, 'Lot lick').click();
+
+  await expect(page.getByRole('heading', { name: 'Lot lick' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: /Snare|Tenors|Bass/ })).toHaveText(['Snare']);
+  await expect(page.getByRole('radio', { name: 'Snare' })).toBeChecked();
+  await expect(page.getByRole('button', { name: /^Measure \d+$/ })).toHaveCount(4);
+});
+
 test('the drum filter keeps the pieces that have a part for that drum', async ({ page }) => {
   await makePiece(page, 'Snare break');
   await openNewPiece(page);

@@ -22,7 +22,7 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
   return (
     <Screen title="Editor" onBack={navigation.goBack}>
       {error ? (
-        <EmptyState icon="music-off" title="Couldn’t open this piece" message={error.message}>
+        <EmptyState icon="music-note-off" title="Couldn't open this piece" message={error.message}>
           <Button label="Go back" onPress={navigation.goBack} />
         </EmptyState>
       ) : (

@@ -25,7 +25,7 @@ export const STROKES: Chapter = {
     {
       id: 'book-accent-tap',
       title: 'Accent Tap',
-      trains: 'Two heights: stop the accent low and keep the taps loose.',
+      trains: 'Stopping the accent low and keeping the taps loose.',
       level: 'Beginner',
       startTempo: 90,
       goalTempo: 168,

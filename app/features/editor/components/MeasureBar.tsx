@@ -11,7 +11,7 @@ import { space, TOUCH_TARGET, usePalette } from '@/theme';
 import type { Editing } from '../hooks/useDraft';
 import { MeasureOptions } from './MeasureOptions';
 
-/** A longer piece also gets a slider. */
+/** A longer piece also gets a slider. Screen readers and keys use the arrows. */
 const MEASURES_TO_STEP_THROUGH = 8;
 
 /** Moves between measures, and adds and removes them. */
@@ -19,7 +19,7 @@ export function MeasureBar(editing: Editing): ReactElement {
   const { draft, setDraft, edit } = editing;
   const palette = usePalette();
   const [showsOptions, setShowsOptions] = useState(false);
-  const { measures } = partAt(draft);
+  const { name, measures } = partAt(draft);
   const index = draft.cursor.measureIndex;
   const title = `Measure ${labelText(measureLabels(measures)[index])}`;
   const goTo = (measureIndex: number): void => setDraft(select(draft, { measureIndex }));
@@ -36,8 +36,8 @@ export function MeasureBar(editing: Editing): ReactElement {
           <Text role="heading" variant="titleMedium" centered>
             {title}
           </Text>
-          <Text variant="bodySmall" tone="textMuted" centered>
-            {`${index + 1} of ${measures.length}`}
+          <Text variant="bodySmall" tone="textMuted" centered numberOfLines={2}>
+            {`${name} · ${index + 1} of ${measures.length}`}
           </Text>
         </View>
         <IconButton
@@ -60,18 +60,20 @@ export function MeasureBar(editing: Editing): ReactElement {
         />
       </View>
       {measures.length > MEASURES_TO_STEP_THROUGH && (
-        <Slider
-          aria-label="Go to measure"
-          maximumValue={measures.length - 1}
-          step={1}
-          value={index}
-          onValueChange={goTo}
-          tapToSeek
-          thumbTintColor={palette.primary}
-          minimumTrackTintColor={palette.primary}
-          maximumTrackTintColor={palette.outline}
-          style={styles.slider}
-        />
+        <View aria-hidden>
+          <Slider
+            minimumValue={1}
+            maximumValue={measures.length}
+            step={1}
+            value={index + 1}
+            onValueChange={(place) => goTo(place - 1)}
+            tapToSeek
+            thumbTintColor={palette.primary}
+            minimumTrackTintColor={palette.primary}
+            maximumTrackTintColor={palette.outline}
+            style={styles.slider}
+          />
+        </View>
       )}
       {showsOptions && (
         <MeasureOptions {...editing} title={title} onClose={() => setShowsOptions(false)} />

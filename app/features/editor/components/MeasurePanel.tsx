@@ -16,22 +16,25 @@ const STAFF_HEIGHT = 124;
 export function MeasurePanel(editing: Editing): ReactElement {
   const { draft, setDraft } = editing;
   const palette = usePalette();
+  const { parts } = draft.music;
   const { partIndex, measureIndex } = draft.cursor;
   return (
     <View style={[styles.panel, { backgroundColor: palette.paper }]}>
-      <Segmented
-        label="Part to edit"
-        choices={draft.music.parts.map(({ name }, value) => ({ value, label: name }))}
-        value={partIndex}
-        onChange={(chosen) => setDraft(select(draft, { partIndex: chosen }))}
-      />
+      {parts.length > 1 && (
+        <Segmented
+          label="Part to edit"
+          choices={parts.map(({ name }, value) => ({ value, label: name }))}
+          value={partIndex}
+          onChange={(chosen) => setDraft(select(draft, { partIndex: chosen }))}
+        />
+      )}
       <MeasureBar {...editing} />
       <View style={styles.staff}>
         <PartExcerpt part={partAt(draft)} firstIndex={measureIndex} lastIndex={measureIndex} />
       </View>
       <SlotGrid {...editing} />
       <Text variant="bodySmall" tone="textMuted" centered style={styles.hint}>
-        Choose a note value, then tap out the sticking. Fill repeats it to the barline.
+        Pick a note value and tap out the sticking. Fill repeats it.
       </Text>
     </View>
   );

@@ -1,14 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import { useProgress } from '@/store/progress';
 import { useSession } from '@/store/session';
-import { COLUMN_WIDTH, motionMs, radius, space, usePalette } from '@/theme';
-
-const RING_SIZE = 84;
+import { COLUMN_WIDTH, radius, space, usePalette } from '@/theme';
+import { Ring } from './Ring';
 
 export function Banner(): ReactElement {
   const palette = usePalette();
@@ -39,27 +37,21 @@ export function Banner(): ReactElement {
           </View>
         </View>
         <View accessible role="img" aria-label={`Level ${level}`}>
-          <AnimatedCircularProgress
-            size={RING_SIZE}
-            width={7}
-            rotation={0}
-            lineCap="round"
-            fill={100 * share}
-            duration={motionMs.slow}
-            tintColor={palette.brass}
-            backgroundColor={trackColor}
-          >
-            {() => (
-              <>
-                <Text variant="labelSmall" tone="onBannerMuted" maxFontSizeMultiplier={1.2}>
-                  Level
-                </Text>
-                <Text variant="headlineMedium" tone="onBanner" maxFontSizeMultiplier={1.2}>
-                  {level}
-                </Text>
-              </>
-            )}
-          </AnimatedCircularProgress>
+          <Ring
+            size={84}
+            thickness={7}
+            share={share}
+            color={palette.brass}
+            trackColor={trackColor}
+          />
+          <View style={[StyleSheet.absoluteFill, styles.level]}>
+            <Text variant="labelSmall" tone="onBannerMuted" maxFontSizeMultiplier={1.2}>
+              Level
+            </Text>
+            <Text variant="headlineMedium" tone="onBanner" maxFontSizeMultiplier={1.2}>
+              {level}
+            </Text>
+          </View>
         </View>
       </View>
     </LinearGradient>
@@ -80,6 +72,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.lg,
   },
+  level: { alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1, gap: space.sm },
   figures: {
     flexDirection: 'row',

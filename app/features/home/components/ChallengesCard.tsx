@@ -20,7 +20,7 @@ export function ChallengesCard(): ReactElement {
   const palette = usePalette();
   const { challenges, weekStart } = useProgress();
   return (
-    <Card title="This week’s challenges">
+    <Card title="This week's challenges">
       {challenges.map((challenge) => (
         <View key={challenge.id} style={styles.challenge}>
           <View style={styles.line}>

@@ -2,18 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { DrumFilter } from '@/components/ui/DrumFilter';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { type Choice, Segmented } from '@/components/ui/Segmented';
-import { DRUM_NAMES } from '@/core/music/kit';
-import { type Drum, DRUMS, type PieceSummary } from '@/core/music/types';
+import type { Drum, PieceSummary } from '@/core/music/types';
 import { space } from '@/theme';
 import { PieceOptions } from './PieceOptions';
 import { PieceRow } from './PieceRow';
-
-const FILTERS: Choice<Drum | undefined>[] = [
-  { value: undefined, label: 'All' },
-  ...DRUMS.map((drum) => ({ value: drum, label: DRUM_NAMES[drum] })),
-];
 
 export function PieceList({ pieces }: { pieces: PieceSummary[] }): ReactElement {
   const [drum, setDrum] = useState<Drum>();
@@ -21,7 +15,7 @@ export function PieceList({ pieces }: { pieces: PieceSummary[] }): ReactElement 
   return (
     <>
       <View style={styles.filter}>
-        <Segmented label="Drum" choices={FILTERS} value={drum} onChange={setDrum} />
+        <DrumFilter value={drum} onChange={setDrum} />
       </View>
       <FlatList
         data={pieces.filter(({ parts }) => !drum || parts.some((part) => part.drum === drum))}

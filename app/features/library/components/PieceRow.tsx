@@ -21,7 +21,7 @@ interface Props {
 const STANDINGS = {
   private: { icon: 'lock-outline', text: 'Private' },
   copy: { icon: 'content-copy', text: 'Your copy' },
-  line: { icon: 'account-group-outline', text: 'Shared with your line' },
+  line: { icon: 'account-group-outline', text: 'Shared to line' },
   public: { icon: 'earth', text: 'Public' },
   stillShared: { icon: 'cloud-sync-outline', text: 'Still shared until it syncs' },
   fromLine: { icon: 'account-group', text: 'From your line' },
