@@ -1,3 +1,4 @@
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -9,5 +10,13 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.build[\\/]/].flat();
+
+// The MEDIA_STORE setting names a module that takes the place of the app's empty one.
+const MEDIA_STORE = process.env.MEDIA_STORE;
+config.resolver.resolveRequest = (context, name, platform) => {
+  const isReplaced = MEDIA_STORE && name === '@/services/media/mediaStore';
+  const chosen = isReplaced ? path.resolve(__dirname, MEDIA_STORE) : name;
+  return context.resolveRequest(context, chosen, platform);
+};
 
 module.exports = config;
