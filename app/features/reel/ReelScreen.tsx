@@ -1,6 +1,68 @@
-import type { ReactElement } from 'react';
+import { useKeepAwake } from 'expo-keep-awake';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import type { ScreenProps } from '@/app/navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
+import type { Piece } from '@/core/music/types';
+import { MAX_REEL_MINUTES, mostPasses } from '@/core/reel/length';
+import { buildTimeline } from '@/core/timeline/timeline';
+import { usePiece } from '@/store/library';
+import { closeReel, isUnsaved, useReel } from '@/store/reel';
+import { ComposingView, FailedView } from './components/ComposingView';
+import { FilmingView } from './components/FilmingView';
+import { ReviewView } from './components/ReviewView';
+import { useDiscardGuard } from './hooks/useDiscardGuard';
 
-export function ReelScreen(): ReactElement {
-  return <Screen title="Reel" />;
+export function ReelScreen({ route, navigation }: ScreenProps<'Reel'>): ReactElement {
+  const { pieceId, setup, mix } = route.params;
+  const { piece: latest, error } = usePiece(pieceId);
+  // An edit that syncs in must not change the music under a take.
+  const [piece, setPiece] = useState<Piece | null>(null);
+  if (latest && !piece) setPiece(latest);
+  const timeline = useMemo(() => piece && buildTimeline(piece, setup), [piece, setup]);
+  const [passes, setPasses] = useState(1);
+  const stage = useReel((reel) => reel.stage);
+
+  useKeepAwake(`reel ${stage.name}`, { suppressDeactivateWarnings: true });
+  useDiscardGuard(isUnsaved(stage));
+  useEffect(() => closeReel, []);
+
+  function view(): ReactElement {
+    if (stage.name === 'composing') return <ComposingView progress={stage.progress} />;
+    if (stage.name === 'failed') return <FailedView parts={stage.parts} reason={stage.reason} />;
+    if (stage.name === 'review') return <ReviewView review={stage} />;
+    if (!timeline) {
+      return error ? (
+        <EmptyState
+          icon="music-note-off"
+          title="Couldn't open this piece"
+          message={error.message}
+        />
+      ) : (
+        <Loading label="Opening the piece" />
+      );
+    }
+    if (mostPasses(timeline) === 0) {
+      return (
+        <EmptyState
+          icon="timer-outline"
+          title="Too long for a reel"
+          message={`A reel runs up to ${MAX_REEL_MINUTES} minutes. Loop fewer measures, or raise the tempo.`}
+        >
+          <Button label="Back to Practice" onPress={navigation.goBack} />
+        </EmptyState>
+      );
+    }
+    const rep = { pieceId, timeline, mix, passes };
+    const scene = stage.name === 'filming' ? stage.scene : null;
+    return <FilmingView rep={rep} scene={scene} onPasses={setPasses} />;
+  }
+
+  return (
+    <Screen title="Reel" onBack={navigation.goBack}>
+      {view()}
+    </Screen>
+  );
 }

@@ -1,0 +1,44 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { CameraView, useCameraPermissions } from 'expo-camera';
+import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { cameraOf } from '@/services/media/phoneCamera';
+import { showError } from '@/store/messages';
+import type { ViewfinderProps } from './viewfinderType';
+
+function holdUpright(): () => void {
+  lockAsync(OrientationLock.PORTRAIT_UP).catch(showError);
+  return () => void unlockAsync();
+}
+
+export function Viewfinder({ onCamera, onFault }: ViewfinderProps): ReactElement | null {
+  const view = useRef<CameraView>(null);
+  const [permission] = useCameraPermissions({ request: true });
+  const onDenied = useEffectEvent(() => onFault('denied'));
+  const onClosed = useEffectEvent(() => onCamera(null));
+
+  useFocusEffect(holdUpright);
+  useEffect(() => {
+    if (permission?.granted === false) onDenied();
+    return () => onClosed();
+  }, [permission]);
+
+  if (!permission?.granted) return null;
+  return (
+    <CameraView
+      ref={view}
+      facing="front"
+      mode="video"
+      // The sound comes from the microphone that scores the rep.
+      mute
+      mirror
+      videoQuality="720p"
+      // Stabilizing delays the picture, and the phone is on a stand.
+      videoStabilizationMode="off"
+      onCameraReady={() => onCamera(view.current && cameraOf(view.current))}
+      onMountError={() => onFault('unavailable')}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
