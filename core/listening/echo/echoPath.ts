@@ -5,7 +5,7 @@ import { BINS, FRAME } from '../signal/frames';
 /** One sample of delay turns bin `n` by `n` times this angle. */
 const TURN_PER_SAMPLE = (2 * Math.PI) / FRAME;
 /** The share of a response's power that is in doubt again after each frame, as the phone may move. */
-const DOUBT_GROWTH = 1e-4;
+const DOUBT_GROWTH = 4e-4;
 /** The share of the other sound's power that carries over to the next frame. */
 const OTHER_HOLD = 0.5;
 /** The weight of evidence that a correction must outdo: for one frame, and for good. */

@@ -5,14 +5,14 @@ import type { EchoPath } from './echoPath';
 /** The share of an echo that cancelling leaves: at first, and the least and most to be believed. */
 const FIRST_SHARE = powerRatio(-6);
 const LEAST_SHARE = powerRatio(-24);
-const MOST_SHARE = powerRatio(-3);
+const MOST_SHARE = 1;
 /** How far a share moves toward what one sound left, when that was less and when it was more. */
-const STEP_DOWN = 0.5;
+const STEP_DOWN = 0.4;
 const STEP_UP = 0.3;
 /** One sound leaves more than the next, by up to this much. */
-const MARGIN = powerRatio(3);
+const MARGIN = powerRatio(4);
 /** The room's reverberation falls by this in each frame. */
-const ROOM_DECAY = 0.88;
+const ROOM_DECAY = 0.92;
 /** Distortion spreads this much of a sound over every bin. */
 const SPREAD_PER_BIN = powerRatio(-10) / sum(BAND_WIDTHS);
 /** A new sound doubles the echo's power, held with this decay. */
