@@ -5,7 +5,7 @@ import type { Box } from './types';
 export type GlyphName = keyof typeof font.glyphs;
 
 /** A symbol at one size, measured from its origin. */
-export interface Glyph extends Box {
+interface Glyph extends Box {
   advance: number;
   /** Relative path data. */
   outline: string;

@@ -5,7 +5,7 @@ import { type GlyphName, glyphOf } from './glyphs';
 import { MIDDLE_LINE } from './metrics';
 import { HEAD_STYLES, RESTS, symbolFor } from './symbols';
 
-export interface Head {
+interface Head {
   y: number;
   /** Null for a unison or a rest. */
   drum: number | null;
@@ -35,7 +35,7 @@ export interface Note {
   /** A rest for the whole measure. */
   fillsMeasure: boolean;
 
-  // The rest is set when its line is justified.
+  // Set when its line is justified:
   x: number;
   /** Where its time ends: at the next head, or at the barline. */
   endX: number;

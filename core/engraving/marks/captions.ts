@@ -31,7 +31,7 @@ const STAFF_TEXT_SIZE = 1.55;
 const GAP = 0.55;
 const FRAME_PADDING = 0.55;
 const USUAL_TEMPO_WIDTH = 6;
-const TEMPO_NOTE = { size: 0.58, lift: 0.3, dotWidth: 0.45 };
+const TEMPO_NOTE = { size: 0.58, lift: 0.3, dotSize: 0.8, dotWidth: 0.45 };
 const TEMPO_NOTES: Record<number, GlyphName> = {
   4: 'metNoteWhole',
   2: 'metNoteHalfUp',
@@ -66,14 +66,14 @@ function framed(inner: Caption): Caption {
 function metronomeMark({ quarterBpm }: TempoMark, timeSig: TimeSig): Caption {
   const unit = noteValue(tempoUnit(timeSig)).base in TEMPO_NOTES ? tempoUnit(timeSig) : 1;
   const { base, dots } = noteValue(unit);
-  const { size, lift, dotWidth } = TEMPO_NOTE;
+  const { size, lift, dotSize, dotWidth } = TEMPO_NOTE;
   const noteWidth = glyphOf(TEMPO_NOTES[base], size).right;
+  const dotLeft = noteWidth + dotWidth / 2;
   const textLeft = noteWidth + (dots + 1) * dotWidth;
   const text = `= ${Math.round(quarterBpm / unit)}`;
   const draw: Caption['draw'] = (pen, left, baseline) => {
     pen.glyph('tempo', TEMPO_NOTES[base], left, baseline - lift, size);
-    if (dots > 0)
-      pen.glyph('tempo', 'augmentationDot', left + noteWidth + 0.2, baseline - lift, 0.8);
+    if (dots > 0) pen.glyph('tempo', 'augmentationDot', left + dotLeft, baseline - lift, dotSize);
     pen.text('tempo', text, left + textLeft, baseline, SIZE);
   };
   return { width: textLeft + textWidth(text, SIZE), draw };
@@ -124,15 +124,14 @@ export function placeCaptions(measures: Captioned[], lineWidth: number): PlacedC
   }
   measures.forEach((captioned, i) => {
     const { measure, label } = captioned;
-    const rehearsal = words(
-      'rehearsal',
-      measure.rehearsal ?? '',
-      SIZE,
-      lineWidth - 2 * FRAME_PADDING,
-    );
-    let x = place(rehearsal.map(framed), i === 0 ? 0 : captioned.left - headLeft);
-    if (!fitsOverBarline(label))
+    let x = i === 0 ? 0 : captioned.left - headLeft;
+    if (measure.rehearsal) {
+      const rows = words('rehearsal', measure.rehearsal, SIZE, lineWidth - 2 * FRAME_PADDING);
+      x = place(rows.map(framed), x);
+    }
+    if (!fitsOverBarline(label)) {
       x = place(words('measureNumber', label, NUMBER_SIZE, lineWidth), x);
+    }
     for (const change of measure.tempos ?? []) {
       const rows =
         'ramp' in change

@@ -20,7 +20,7 @@ export function headsLeft(note: Note): number {
   return note.halfWidth + (note.event.rest ? REST_MARGIN : ledgerOverhang(note));
 }
 
-export function headsRight(note: Note): number {
+function headsRight(note: Note): number {
   return headsLeft(note) + (note.heads.some((head) => head.displaced) ? displacement(note) : 0);
 }
 
