@@ -42,7 +42,7 @@ test('ladder: climbs three steps with no touch, and holds on a dirty rep', async
 
 test('bass split: one drum is scored, and the rest plays around it', async ({ page }) => {
   const drummer = await guestOnHeadphones(page);
-  await page.getByRole('button', { name: /whole book/i }).click();
+  await page.getByRole('button', { name: 'Exercise book' }).click();
   await openPiece(page, 'Bass Ones');
   await radio(page, 'Bass').click();
   await radio(page, '2').click();

@@ -1,13 +1,12 @@
-import { useWindowDimensions } from 'react-native';
-import { clamp } from '@/core/statistics';
 import { usePracticeOptions } from '@/store/practiceOptions';
 
 /** A measure of sixteenths, with its clef and meter, fits in this many staff spaces. */
-const SPACES_ACROSS = 54;
+const SPACES_IN_A_MEASURE = 52;
+const PHONE = { widthPx: 374, spacePx: 7.2 };
 
-/** The size of a staff space: by the size of the device, then by the player's choice. */
-export function useSpacePx(): number {
-  const { width, height } = useWindowDimensions();
+/** The size of a staff space. A page wider than a phone's spends most of its room on more measures. */
+export function useSpacePx(widthPx: number): number {
   const scale = usePracticeOptions(({ notationScale }) => notationScale);
-  return clamp(Math.min(width, height) / SPACES_ACROSS, 6, 9) * scale;
+  const roomyPx = PHONE.spacePx * (widthPx / PHONE.widthPx) ** 0.25;
+  return scale * Math.min(widthPx / SPACES_IN_A_MEASURE, roomyPx);
 }

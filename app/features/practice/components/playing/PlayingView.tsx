@@ -54,7 +54,7 @@ export function PlayingView({ practice, set, onStepTempo }: Props): ReactElement
             timeSig={part.measures[setup.loop.start - 1].timeSig}
             onStep={onStepTempo}
           >
-            <Text variant="headlineMedium" style={styles.tempo}>
+            <Text variant="headlineMedium" centered style={styles.tempo}>
               {setup.tempo}
             </Text>
           </TempoStepper>

@@ -21,7 +21,7 @@ export const RollingPage = memo(function RollingPage(
   const { set, widthPx, heightPx } = props;
   const { timeline, passes, take } = set;
   const palette = usePalette();
-  const wantedSpacePx = useSpacePx();
+  const wantedSpacePx = useSpacePx(widthPx);
   const { roll, spacePx } = useMemo(() => {
     const fit = loopPage(timeline, { widthPx, heightPx }, wantedSpacePx);
     return { ...fit, roll: new ScoreRoll(timeline, fit.page, heightPx / fit.spacePx, passes) };

@@ -26,7 +26,7 @@ export function Report({ rep, widthPx, notices }: Props): ReactElement {
   const { timeline, result, findings } = rep;
   const { loop, tempo } = timeline.setup;
   const [pass, setPass] = useState(result.passes);
-  const spacePx = useSpacePx();
+  const spacePx = useSpacePx(widthPx);
   const labels = useMemo(() => measureLabels(timeline.part.measures), [timeline]);
   const { page } = useMemo(
     () => loopPage(timeline, { widthPx, heightPx: Infinity }, spacePx),

@@ -19,7 +19,7 @@ export function Controls({ practice }: { practice: Practice }): ReactElement {
   const [showsOptions, setShowsOptions] = useState(false);
   const isStarting = useRun(({ isRunning }) => isRunning);
   const { mix, mode, passes } = usePracticeOptions();
-  const modeNames = { loop: 'Loop', sets: `Sets of ${passes}`, ladder: `Ladder to ${goalTempo}` };
+  const modeNames = { loop: 'Loop', sets: `Sets of ${passes}`, ladder: `Ladder: ${goalTempo}` };
   return (
     <>
       <View style={styles.row}>

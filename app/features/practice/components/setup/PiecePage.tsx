@@ -29,7 +29,7 @@ function lineIndexOf({ lines }: Page, measureIndex: number): number {
 /** The whole part, to read and to pick a loop from. Only the lines near the view are drawn. */
 export function PiecePage(props: Props): ReactElement {
   const { part, bassDrum, labels, loop, focusIndex, widthPx, heightPx, onTapMeasure } = props;
-  const spacePx = useSpacePx();
+  const spacePx = useSpacePx(widthPx);
   const page = useMemo(
     () => layOutPage(part, { widthSpaces: widthPx / spacePx, bassDrum }),
     [part, widthPx, spacePx, bassDrum],

@@ -63,5 +63,12 @@ export function TempoField({ tempo, step, timeSig, onChange }: Props): ReactElem
 
 const styles = StyleSheet.create({
   field: { maxWidth: 184 },
-  input: { width: 56, height: TOUCH_TARGET, padding: 0, fontFamily: font.display, fontSize: 26 },
+  input: {
+    width: 56,
+    height: TOUCH_TARGET,
+    padding: 0,
+    textAlign: 'center',
+    fontFamily: font.display,
+    fontSize: 26,
+  },
 });
