@@ -1,8 +1,9 @@
 import { expect, test } from '@playwright/test';
-import { note, scoreXml, tempo } from '../../core/musicxml/testing/xml';
+import { note, scoreXml, snareXml, tempo } from '../../core/musicxml/testing/xml';
 import { showFile } from '../../dev/bench/import/showFile';
-import { button, openAsGuest, tab } from './support/app';
-import { chooseFile, openImport } from './support/importing';
+import { button, openAsGuest } from './support/app';
+import { openPieceOption, pieceRow, saveAndLeave, slots, toggle } from './support/editing';
+import { chooseFile, importPiece, openImport } from './support/importing';
 
 function bandScore(measureCount) {
   const measures = (xml) => Array(measureCount).fill(xml);
@@ -19,16 +20,8 @@ function bandScore(measureCount) {
 const option = (page, group, name) =>
   page.getByRole('radiogroup', { name: group }).getByRole('radio', { name, exact: true });
 
-async function reopenLibrary(page) {
-  await expect(page.getByRole('heading', { name: 'Check the parts' })).toBeHidden();
-  await page.goto('/');
-  await tab(page, 'Library').click();
-}
-
-async function replaceFromFile(page, file) {
-  await reopenLibrary(page);
-  await page.getByRole('button', { name: /^Options for/ }).click();
-  await page.getByRole('button', { name: 'Replace from file' }).click();
+async function replaceFromFile(page, title, file) {
+  await openPieceOption(page, title, 'Replace from file');
   await chooseFile(page, file);
 }
 
@@ -55,15 +48,31 @@ test('a band score comes in as the user maps it, and its revision is mapped the 
   await button(page, 'Keep editing').click();
   await button(page, 'Add to library').click();
 
-  await replaceFromFile(page, bandScore(3));
+  await expect(slots(page).first()).toBeVisible();
+  await page.reload();
+  await replaceFromFile(page, 'Opener', bandScore(3));
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Opener');
   await expect(option(page, 'Drum for Quads', 'Skip')).toBeChecked();
   await button(page, 'What the notes mean').click();
   await expect(page.getByText('Cue, not scored')).toBeVisible();
   await button(page, 'Close').click();
   await button(page, 'Replace the music').click();
-  await reopenLibrary(page);
-  await expect(page.getByRole('button', { name: /^Opener/ })).toHaveCount(1);
+  await expect(slots(page).first()).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(pieceRow(page, 'Opener')).toHaveCount(1);
+});
+
+test('Replace from file asks before it overwrites edits', async ({ page }) => {
+  await importPiece(page, snareXml(note(4, { lyric: 'R' })));
+  await toggle(page, 'Accent').click();
+  await saveAndLeave(page);
+
+  await replaceFromFile(page, 'Lick', snareXml(note(4, { lyric: 'L' })));
+  for (const answer of ['Keep my edits', 'Overwrite']) {
+    await button(page, 'Replace the music').click();
+    await button(page, answer).click();
+  }
+  await expect(slots(page)).toHaveAccessibleName('1: whole, left');
 });
 
 test('a wrong file is refused with the reason, a long read can be canceled, and nothing is stored', async ({

@@ -26,7 +26,7 @@ export interface MeasureSlice {
   signsXml: string;
 }
 
-export interface Outline {
+interface Outline {
   /** The titles and the part list, as XML. */
   headerXml: string;
   /** By part id. */

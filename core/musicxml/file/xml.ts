@@ -26,8 +26,10 @@ export const PARSER_OPTIONS: X2jOptions = {
   jPath: false,
 };
 
-// Half of a file says only how it looks, and the parser would read that one character at a time.
-const LAYOUT = / (?:default|relative)-[xy]="[-.\d]*"|<(stem|syllabic|volume|pan)>[-.\w]*<\/\1>/g;
+// Half of a file is layout and playback, which the parser would read one character at a time.
+const UNREAD_ELEMENTS =
+  /<!--[^]*?-->|<(print|stem|syllabic|key|midi-instrument)( [^<>/]*)?>[^]*?<\/\1\s*>/g;
+const POSITIONS = / (default|relative)-[xy]="[-.\d]*"/g;
 const INDENTATION = />\s+</g;
 
 const parser = new XMLParser(PARSER_OPTIONS);
@@ -47,7 +49,8 @@ function toElement(name: string, nodes: ParsedNode[], attributes = NO_ATTRIBUTES
 
 /** Parses a run of whole elements, which become the children of the result. */
 export function parseSlice(xml: string): XmlElement {
-  const wrapped = `<slice>${xml.replace(LAYOUT, '').replace(INDENTATION, '><')}</slice>`;
+  const lean = xml.replace(UNREAD_ELEMENTS, '').replace(POSITIONS, '').replace(INDENTATION, '><');
+  const wrapped = `<slice>${lean}</slice>`;
   const verdict = XMLValidator.validate(wrapped);
   if (verdict !== true) throw damaged(tidy(verdict.err.msg));
   try {

@@ -3,7 +3,7 @@ import { median } from '../../statistics';
 import type { Sound } from '../types';
 
 /** Drum numbers by staff height. Null is a bass unison. */
-export type Layout = Map<number, number | null>;
+type Layout = Map<number, number | null>;
 
 /** The usual heights of drums 1, 2, 3 and so on. */
 const USUAL_TENORS = [3, 1, -1, -3, 5, 6];

@@ -3,7 +3,7 @@ import type { ReadPart, Sound } from '../types';
 import { drumAt, guessLayout, MAIN_TENORS, namedBassCount, numberInName } from './drumNumbers';
 import { guessStroke, isAccessory, isWrittenAsUnison } from './strokes';
 
-export interface SoundReading extends SoundMeaning {
+interface SoundReading extends SoundMeaning {
   /** The file doesn't say what the sound means, so the user should check. */
   isGuess: boolean;
 }
