@@ -129,6 +129,11 @@ test('a repeated measure has the number on the paper', () => {
   ]);
 });
 
+test('a flam clears the slashes over a small whole note', () => {
+  const part = partOf([measureOf([[4, { cue: true, click: 'rim', slashes: 3, graces: [{}] }]])]);
+  expect(engraveAll(part).flatMap(faultsOf)).toEqual([]);
+});
+
 test('a pickup has no number', () => {
   const part = partOf([measureOf([1], { length: 1, number: '0' }), quarters({ number: '1' })]);
   expect(texts(engraveAll(part), 'measureNumber')).toEqual(['1']);

@@ -7,6 +7,8 @@ const DOT_PITCH = 0.7;
 const LEDGER_Y = -1;
 const LEDGER_OVERHANG = 0.3;
 const REST_MARGIN = 0.2;
+/** A cue's head is narrower than the marks that it may carry. */
+const MIN_HALF_WIDTH = 0.5;
 
 function displacement({ halfWidth }: Note): number {
   return 2 * halfWidth - THICKNESS.stem;
@@ -17,7 +19,8 @@ function ledgerOverhang({ heads }: Note): number {
 }
 
 export function headsLeft(note: Note): number {
-  return note.halfWidth + (note.event.rest ? REST_MARGIN : ledgerOverhang(note));
+  const margin = note.event.rest ? REST_MARGIN : ledgerOverhang(note);
+  return Math.max(note.halfWidth, MIN_HALF_WIDTH) + margin;
 }
 
 function headsRight(note: Note): number {
