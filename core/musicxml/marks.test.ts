@@ -1,4 +1,3 @@
-import { strokeCount } from '../music/events';
 import { column, importSnare } from './testing/read';
 import {
   articulation,
@@ -9,28 +8,7 @@ import {
   note,
   offset,
   rest,
-  START_REPEAT,
   tempo,
-  wedge,
-  words,
-} from './testing/xml';
-
-import { strokeCount } from '../music/events';
-import { column, importSnare } from './testing/read';
-import {
-  articulation,
-  backup,
-  chord,
-  direction,
-  dynamic,
-  endRepeat,
-  grace,
-  note,
-  offset,
-  rest,
-  START_REPEAT,
-  tempo,
-  tremolo,
   wedge,
   words,
 } from './testing/xml';

@@ -46,7 +46,7 @@ function notMusicXml(fileNames: string[], text = ''): ImportError {
 }
 
 function brokenArchive(): ImportError {
-  return damaged('it is cut off, or can’t be unpacked.');
+  return damaged("it is cut off, or can't be unpacked.");
 }
 
 /** Counts the bytes as they come, since the size that an archive states may be false. */

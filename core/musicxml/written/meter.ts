@@ -19,7 +19,7 @@ export function readMeter(time: XmlElement, measureNumber: string): Meter | null
   const num = sum(groups);
   const isCountable = num > 0 && groups.every((count) => Number.isInteger(count) && count > 0);
   if (!isCountable || num > MAX_METER_COUNT || !UNITS.includes(den)) {
-    throw badMeasure(measureNumber, 'has a time signature that Tapoff can’t count');
+    throw badMeasure(measureNumber, "has a time signature that Tapoff can't count");
   }
   return { timeSig: { num, den }, ...(groups.length > 1 && den >= 8 && { grouping: groups }) };
 }

@@ -15,7 +15,7 @@ import { namedLength } from './values';
 function durationOf(element: XmlElement, { number }: WrittenMeasure): number {
   const duration = Number(textOf(element, 'duration'));
   if (Number.isFinite(duration) && duration >= 0) return duration;
-  throw badMeasure(number, 'has a note whose length can’t be read');
+  throw badMeasure(number, "has a note whose length can't be read");
 }
 
 /** Reads one part's measures in order, and carries along what lasts from one to the next. */
