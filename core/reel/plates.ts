@@ -13,8 +13,10 @@ const TITLE = { width: REEL_WIDTH, height: 112 };
 const COUNT = { width: 200, height: 200, radius: 48 };
 const RESULT = { width: 520, height: 280, radius: 48 };
 
-function lettering(color: string, ...labels: Label[]): Ink {
-  return { color, opacity: 1, path: '', labels };
+type Row = Omit<Label, 'x'>;
+
+function lettering(look: ReelLook, labels: Label[]): Ink {
+  return { color: look.onPlate, opacity: 1, path: '', labels };
 }
 
 function titleRow(text: string, y: number, size: number): Label {
@@ -23,12 +25,12 @@ function titleRow(text: string, y: number, size: number): Label {
   return { text: more.length > 0 ? `${first}…` : first, x: PADDING, y, size };
 }
 
-function centred(width: number, text: string, y: number, size: number): Label {
-  return { text, x: (width - textWidth(text, size)) / 2, y, size };
-}
-
-function footPlate(box: typeof COUNT, look: ReelLook, ...inks: Ink[]): Sprite {
-  const picture = panel(box, { color: look.plate, opacity: 0.92 }, ...inks);
+function footPlate(box: typeof COUNT, look: ReelLook, ...rows: Row[]): Sprite {
+  const labels = rows.map((row) => ({
+    ...row,
+    x: (box.width - textWidth(row.text, row.size)) / 2,
+  }));
+  const picture = panel(box, { color: look.plate, opacity: 0.92 }, lettering(look, labels));
   return placed(picture, (REEL_WIDTH - box.width) / 2, REEL_HEIGHT - FOOT - box.height);
 }
 
@@ -40,28 +42,24 @@ export function titlePlate({ music, part, setup }: Timeline, look: ReelLook): Sp
   }
   const rows = [titleRow(music.title, 54, 38), titleRow(facts.join(' · '), 92, 26)];
   const ground = { color: look.plate, opacity: 1 };
-  return placed(panel(TITLE, ground, lettering(look.onPlate, ...rows)), 0, 0);
+  return placed(panel(TITLE, ground, lettering(look, rows)), 0, 0);
 }
 
 export function countPlates({ countIn, startSeconds }: Timeline, look: ReelLook): Sprite[] {
   return countIn.map(({ seconds, count }, i) => ({
-    ...footPlate(COUNT, look, lettering(look.onPlate, centred(COUNT.width, `${count}`, 148, 140))),
+    ...footPlate(COUNT, look, { text: `${count}`, y: 148, size: 140 }),
     firstStep: stepAt(seconds),
     lastStep: stepAt(countIn[i + 1]?.seconds ?? startSeconds) - 1,
   }));
 }
 
 export function resultPlate({ scorePct, clean, hits, notes }: RepResult, look: ReelLook): Sprite {
-  const { width } = RESULT;
   const detail = `${clean ? 'Clean · ' : ''}${hits} of ${notes} on time`;
   return footPlate(
     RESULT,
     look,
-    lettering(look.brass, centred(width, `${scorePct}%`, 136, 136)),
-    lettering(
-      look.onPlate,
-      centred(width, detail, 196, 32),
-      centred(width, 'Timing scored by Tapoff', 244, 24),
-    ),
+    { text: `${scorePct}%`, y: 136, size: 136 },
+    { text: detail, y: 196, size: 32 },
+    { text: 'Timing scored by Tapoff', y: 244, size: 24 },
   );
 }

@@ -9,7 +9,7 @@ import { type Picture, REEL_WIDTH, type ReelLook, type Sprite } from './types';
 
 const MARGIN = 16;
 /** The band takes at most a third of the picture. */
-const ROOM = { widthPx: REEL_WIDTH - 2 * MARGIN, heightPx: 420 };
+const ROOM = { widthPx: REEL_WIDTH - 2 * MARGIN, heightPx: 410 };
 const WANTED_SPACE_PX = 12;
 /** In staff spaces, from the middle of the staff. */
 const PLAYHEAD = { above: 6, height: 10.5, width: 0.7 };
@@ -43,7 +43,7 @@ export function scoreBand(
   const { page, spacePx } = loopPage(timeline, ROOM, WANTED_SPACE_PX);
   const heightSpaces = Math.min(page.height, tallestRun(page, 2));
   const roll = new ScoreRoll(timeline, page, heightSpaces, passes);
-  const height = Math.ceil(heightSpaces * spacePx);
+  const height = MARGIN + Math.ceil(heightSpaces * spacePx);
   const endStep = stepAt(passStart(timeline, passes));
 
   const entering = (picture: Picture, step: number): Sprite => ({
@@ -57,7 +57,7 @@ export function scoreBand(
   });
   const move = (sprite: Sprite, step: number, xSpaces: number, ySpaces: number): void => {
     sprite.xs.push(MARGIN + xSpaces * spacePx);
-    sprite.ys.push(top + ySpaces * spacePx);
+    sprite.ys.push(top + MARGIN + ySpaces * spacePx);
     sprite.lastStep = step === endStep ? FOR_GOOD : step;
   };
 

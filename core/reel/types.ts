@@ -50,6 +50,6 @@ export interface Overlay {
 }
 
 export type ReelLook = Record<
-  'fontFamily' | 'paper' | 'ink' | 'inkFaint' | 'playhead' | 'plate' | 'onPlate' | 'brass',
+  'fontFamily' | 'paper' | 'ink' | 'inkFaint' | 'playhead' | 'plate' | 'onPlate',
   string
 >;

@@ -42,19 +42,28 @@ async function encodersFor(
   };
 }
 
+/** A frame best stands for the middle of its time on screen. */
+const secondsOf = (frame: number): number => (frame + 0.5) / FRAME_RATE;
+
 /** For each frame of the reel, its time in the footage. */
 async function footageTimes(footage: InputVideoTrack, lengthSeconds: number): Promise<number[]> {
   const firstSeconds = await footage.getFirstTimestamp();
   const startSeconds = (await footage.computeDuration()) - lengthSeconds;
   return Array.from({ length: Math.floor(lengthSeconds * FRAME_RATE) }, (_, frame) =>
-    Math.max(firstSeconds, startSeconds + frame / FRAME_RATE),
+    Math.max(firstSeconds, startSeconds + secondsOf(frame)),
   );
 }
 
-function addSound(audio: AudioSampleSource, { samples, sampleRate }: ReelSound): Promise<void> {
+async function addSound(
+  audio: AudioSampleSource,
+  { samples, sampleRate }: ReelSound,
+): Promise<void> {
   const layout = { format: 's16', numberOfChannels: 1, sampleRate } as const;
-  const whole = new AudioSample({ ...layout, data: samples, timestamp: 0 });
-  return audio.add(whole).finally(() => whole.close());
+  for (let second = 0; second * sampleRate < samples.length; second++) {
+    const data = samples.slice(second * sampleRate, (second + 1) * sampleRate);
+    const block = new AudioSample({ ...layout, data, timestamp: second });
+    await audio.add(block).finally(() => block.close());
+  }
 }
 
 /** Makes the MP4 frame by frame, so that a slow device takes longer but drops nothing. */
@@ -78,8 +87,7 @@ export async function composeInBrowser(
     const times = await footageTimes(footage, soundSeconds(sound));
     let frame = 0;
     for await (const picture of new VideoSampleSink(footage).samplesAtTimestamps(times)) {
-      // The middle of its time on screen is what a frame best stands for.
-      painter.paint(picture, (frame + 0.5) / FRAME_RATE);
+      painter.paint(picture, secondsOf(frame));
       picture?.close();
       await video.add(frame / FRAME_RATE, 1 / FRAME_RATE);
       signal.throwIfAborted();

@@ -11,5 +11,4 @@ export const REEL_LOOK: ReelLook = {
   playhead: LIGHT.primary,
   plate: LIGHT.banner[0],
   onPlate: LIGHT.onBanner,
-  brass: LIGHT.brass,
 };

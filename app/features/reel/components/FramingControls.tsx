@@ -50,7 +50,7 @@ export function FramingControls(props: Props): ReactElement {
         <Text variant="bodySmall" tone="textMuted">
           {isDeaf
             ? "A reel can't be recorded without the microphone."
-            : `Runs ${length}. A reel can run ${MAX_REEL_MINUTES} minutes.`}
+            : `Runs ${length}. The limit is ${MAX_REEL_MINUTES} minutes.`}
         </Text>
       </View>
       <Button

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { REEL_HEIGHT, REEL_WIDTH } from '@/core/reel/types';
-import { radius } from '@/theme';
+import { radius, shadow } from '@/theme';
 import { REEL_LOOK } from '../look';
 
 /** The largest picture of a reel's shape that fits. `scale` is points to a pixel of the video. */
@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     overflow: 'hidden',
     borderRadius: radius.lg,
+    boxShadow: shadow.middle,
     backgroundColor: REEL_LOOK.ink,
   },
 });

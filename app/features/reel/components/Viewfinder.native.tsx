@@ -21,8 +21,8 @@ export function Viewfinder({ onCamera, onFault }: ViewfinderProps): ReactElement
   useFocusEffect(holdUpright);
   useEffect(() => {
     if (permission?.granted === false) onDenied();
-    return () => onClosed();
   }, [permission]);
+  useEffect(() => () => onClosed(), []);
 
   if (!permission?.granted) return null;
   return (
