@@ -1,5 +1,5 @@
 import { LEAD_IN_SECONDS, RESULT_SECONDS } from '@/core/reel/length';
-import { withEnding } from '@/core/reel/overlay';
+import { overlayOf, withEnding } from '@/core/reel/overlay';
 import { Tape } from '@/core/reel/tape';
 import type { Overlay, ReelLook } from '@/core/reel/types';
 import type { Take } from '@/services/audio/take';
@@ -9,7 +9,6 @@ import { type SetOutcome, type SetRequest, startSet } from './practiceSet';
 
 export interface ReelPlan extends Pick<SetRequest, 'pieceId' | 'timeline' | 'mix'> {
   passes: number;
-  overlay: Overlay;
   look: ReelLook;
   camera: Camera;
 }
@@ -17,7 +16,7 @@ export interface ReelPlan extends Pick<SetRequest, 'pieceId' | 'timeline' | 'mix
 /** What the preview shows while the camera runs. */
 export type Scene =
   | { kind: 'sticksUp' }
-  | { kind: 'playing'; take: Take }
+  | { kind: 'playing'; overlay: Overlay; take: Take }
   | { kind: 'result'; overlay: Overlay; repSeconds: number };
 
 interface Direction {
@@ -66,7 +65,9 @@ async function playOnCamera(
   cut: AbortController,
   footage: Promise<string>,
 ): Promise<Shot> {
-  await pause(STICKS_UP_SECONDS, cut.signal);
+  const sticksUp = pause(STICKS_UP_SECONDS, cut.signal);
+  const rolling = overlayOf(plan.timeline, plan.passes, plan.look);
+  await sticksUp;
   if (cut.signal.aborted) return NO_SHOT;
   const set = await startSet({ ...plan, scored: true }, abortedBy(stop, cut.signal).signal);
   if (!set) return NO_SHOT;
@@ -78,14 +79,14 @@ async function playOnCamera(
     onInterrupted: () => cut.abort(),
   });
   const cutAt = clockAtCut(take, cut.signal).finally(stopTaping);
-  show({ kind: 'playing', take });
+  show({ kind: 'playing', overlay: rolling, take });
 
   const outcome = await set.outcome;
   const repSeconds = take.playedSeconds();
   const hasPlayed = repSeconds > plan.timeline.startSeconds && outcome.ending !== 'uncalibrated';
   if (!outcome.rep || !hasPlayed) return { outcome, parts: null };
 
-  const overlay = withEnding(plan.overlay, repSeconds, outcome.rep.result, plan.look);
+  const overlay = withEnding(rolling, repSeconds, outcome.rep.result, plan.look);
   show({ kind: 'result', overlay, repSeconds });
   await pause(RESULT_SECONDS, cut.signal);
   cut.abort();

@@ -35,7 +35,7 @@ export function FilmingView({ rep, scene, onPasses }: Props): ReactElement {
   const isFocused = useIsFocused();
   const [camera, setCamera] = useState<Camera | null>(null);
   const [fault, setFault] = useState<CameraFault | null>(null);
-  const overlay = useMemo(() => overlayOf(timeline, passes, REEL_LOOK), [timeline, passes]);
+  const opening = useMemo(() => overlayOf(timeline, 1, REEL_LOOK), [timeline]);
 
   if (fault) return <NoCamera fault={fault} onRetry={() => setFault(null)} />;
   return (
@@ -51,7 +51,7 @@ export function FilmingView({ rep, scene, onPasses }: Props): ReactElement {
             {isFocused && (
               <Viewfinder onCamera={(opened) => setCamera(() => opened)} onFault={setFault} />
             )}
-            <OverlayView overlay={overlay} scene={scene} scale={scale} />
+            <OverlayView opening={opening} scene={scene} scale={scale} />
           </View>
         )}
       </ReelFrame>
@@ -76,7 +76,7 @@ export function FilmingView({ rep, scene, onPasses }: Props): ReactElement {
           passes={passes}
           isCameraReady={camera !== null}
           onPasses={onPasses}
-          onRecord={() => camera && recordReel({ ...rep, overlay, look: REEL_LOOK, camera })}
+          onRecord={() => camera && recordReel({ ...rep, look: REEL_LOOK, camera })}
         />
       )}
     </View>

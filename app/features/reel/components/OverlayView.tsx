@@ -8,12 +8,12 @@ import type { Scene } from '@/store/reelShoot';
 import { useTakeClock, useTakeValue } from '../../practice/hooks/useTakeClock';
 import { SpriteView } from './SpriteView';
 
-interface Props {
+interface Drawn {
   overlay: Overlay;
   scale: number;
 }
 
-interface SpritesProps extends Props {
+interface SpritesProps extends Drawn {
   clock: DerivedValue<number>;
   fromSeconds: number;
 }
@@ -37,20 +37,27 @@ function Sprites({ overlay, fromSeconds, ...props }: SpritesProps): ReactElement
   );
 }
 
-function Moving({ take, ...props }: Props & { take: Take }): ReactElement {
+function Moving({ take, ...props }: Drawn & { take: Take }): ReactElement {
   const clock = useTakeClock(take);
   const fromSeconds = useTakeValue(take, Math.floor);
   return <Sprites {...props} clock={clock} fromSeconds={fromSeconds} />;
 }
 
-function Still({ repSeconds, ...props }: Props & { repSeconds: number }): ReactElement {
+function Still({ repSeconds, ...props }: Drawn & { repSeconds: number }): ReactElement {
   const clock = useDerivedValue(() => repSeconds);
   return <Sprites {...props} clock={clock} fromSeconds={repSeconds} />;
 }
 
-/** The sprites that go into the video, as they stand in a scene or before the first. */
-export function OverlayView({ scene, ...props }: Props & { scene: Scene | null }): ReactElement {
-  if (scene?.kind === 'playing') return <Moving {...props} take={scene.take} />;
-  if (scene?.kind === 'result') return <Still {...props} {...scene} />;
-  return <Still {...props} repSeconds={-LEAD_IN_SECONDS} />;
+interface Props {
+  /** Its first moment is shown until the rep starts. */
+  opening: Overlay;
+  scene: Scene | null;
+  scale: number;
+}
+
+/** The sprites that go into the video, as they stand now. */
+export function OverlayView({ opening, scene, scale }: Props): ReactElement {
+  if (scene?.kind === 'playing') return <Moving {...scene} scale={scale} />;
+  if (scene?.kind === 'result') return <Still {...scene} scale={scale} />;
+  return <Still overlay={opening} repSeconds={-LEAD_IN_SECONDS} scale={scale} />;
 }
