@@ -1,6 +1,6 @@
 import { meterLength } from './meter';
 import { exact } from './quarters';
-import type { Measure, MusicEvent, TimeSig } from './types';
+import type { Measure, MusicEvent, TimeSig, Tuplet } from './types';
 
 /** A note value as printed. `base` is in quarter notes: 0.25 is a sixteenth. */
 export interface NoteValue {
@@ -40,6 +40,11 @@ export function writtenLength({
     (length, { actual, normal }) => exact((length * actual) / normal),
     duration,
   );
+}
+
+/** Whether two neighbours stand under one bracket. */
+export function continuesTuplet(last?: Tuplet, next?: Tuplet): boolean {
+  return !!next && !next.start && last?.actual === next.actual && last.normal === next.normal;
 }
 
 /** The longest plain or dotted value that fits in a written length. */

@@ -1,4 +1,4 @@
-import { noteValue } from '../../music/events';
+import { continuesTuplet, noteValue } from '../../music/events';
 import type { Beat } from '../../music/meter';
 import type { MusicEvent, Tuplet } from '../../music/types';
 import { digitGlyphs, type GlyphName, rowWidth } from '../glyphs';
@@ -31,10 +31,6 @@ function labelOf({ actual, normal }: Tuplet, beats: Beat[]): GlyphName[] {
   return isUsual ? number : [...number, 'tupletColon', ...digitGlyphs('tuplet', normal)];
 }
 
-function continues(last: Tuplet | undefined, next: Tuplet | undefined): boolean {
-  return !!next && !next.start && last?.actual === next.actual && last.normal === next.normal;
-}
-
 export function bracketsOf(
   events: MusicEvent[],
   beats: Beat[],
@@ -45,7 +41,7 @@ export function bracketsOf(
   const runs = runsOf(
     within,
     (i) => events[i].tuplets?.[depth] !== undefined,
-    (i) => !continues(events[i - 1].tuplets?.[depth], events[i].tuplets?.[depth]),
+    (i) => !continuesTuplet(events[i - 1].tuplets?.[depth], events[i].tuplets?.[depth]),
   );
   for (const { first, last } of runs) {
     const inner = bracketsOf(events, beats, { first, last }, depth + 1);

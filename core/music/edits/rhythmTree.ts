@@ -1,4 +1,4 @@
-import { writtenLength } from '../events';
+import { continuesTuplet, writtenLength } from '../events';
 import { exact, exactSum } from '../quarters';
 import type { MusicEvent, Tuplet } from '../types';
 import { without } from './without';
@@ -27,14 +27,11 @@ export function eventsIn(items: readonly Item[]): MusicEvent[] {
   return items.flatMap((item) => ('event' in item ? [item.event] : eventsIn(item.items)));
 }
 
-function continues(last?: Tuplet, next?: Tuplet): boolean {
-  return !!next && !next.start && last?.actual === next.actual && last.normal === next.normal;
-}
-
 export function nest(events: readonly MusicEvent[], depth = 0): Item[] {
   const groups: MusicEvent[][] = [];
   events.forEach((event, index) => {
-    if (!continues(events[index - 1]?.tuplets?.[depth], event.tuplets?.[depth])) groups.push([]);
+    if (!continuesTuplet(events[index - 1]?.tuplets?.[depth], event.tuplets?.[depth]))
+      groups.push([]);
     groups[groups.length - 1].push(event);
   });
   return groups.map((group) => {
