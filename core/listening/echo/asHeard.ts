@@ -3,7 +3,7 @@ import { powerRatio } from '../signal/bands';
 import { Resampler } from '../signal/resampler';
 
 /** The last of a ring is fainter than what cancelling leaves, and not worth mixing. */
-const DROPPED_TAIL = powerRatio(-25);
+const DROPPED_TAIL = powerRatio(-21);
 
 /** One of the app's samples after the microphone's resampler, `delay` of a sample late. */
 export function asHeard(bank: SampleBank, name: SampleName, delay = 0): Float64Array {

@@ -16,7 +16,9 @@ const NEAR_TIE = 0.7;
 /** Half of the shortest beat. With no latency stored, the likely ones run from zero to twice this. */
 const LIKELY_WITHIN = 0.125 * RATE;
 
+/** A recheck looks back this far. Once the echo is found, cancelling it needs the time more. */
 const RECHECK_SECONDS = 0.5;
+const PAUSE_WHEN_FOUND_SECONDS = 1;
 const MOST_RECHECK_CLICKS = 4;
 /** The echo has moved when under half of its evidence is within half a millisecond of its place. */
 const SAME_PLACE = 0.0005 * RATE;
@@ -83,6 +85,7 @@ export class EchoFinder {
     const winner = vote.winner();
     this.vote = winner || vote.clicks >= MOST_RECHECK_CLICKS ? null : vote;
     if (!winner) return null;
+    this.searchedTo += PAUSE_WHEN_FOUND_SECONDS * RATE;
     const hasMoved = vote.bestNear(expected, SAME_PLACE).evidence < winner.evidence / 2;
     return { origin: winner.origin, hasMoved };
   }

@@ -34,15 +34,9 @@ export class Fft {
   }
 
   forward(signal: Float64Array, window: Float64Array, out: Spectrum): void {
-    const { order, work } = this;
-    const { re, im } = work;
-    for (let i = 0, pairs = order.length; i < pairs; i++) {
-      const from = 2 * order[i];
-      re[i] = signal[from] * window[from];
-      im[i] = signal[from + 1] * window[from + 1];
-    }
-    this.transformWork();
-    this.untangle(work, out);
+    this.loadFours(signal, window);
+    this.joinUp(4);
+    this.untangle(this.work, out);
   }
 
   /** Overwrites `spectrum`. */
@@ -59,18 +53,48 @@ export class Fft {
       workRe[i] = re[from];
       workIm[i] = im[from];
     }
-    this.transformWork();
+    this.joinUp(1);
     for (let i = 0; i < pairs; i++) {
       out[2 * i] = workRe[i] / pairs;
       out[2 * i + 1] = -workIm[i] / pairs;
     }
   }
 
-  private transformWork(): void {
+  /** Fills the work area with transforms of four pairs, which need no turning. */
+  private loadFours(signal: Float64Array, window: Float64Array): void {
+    const { order } = this;
+    const { re, im } = this.work;
+    const quarter = this.size / 4;
+    for (let to = 0, pairs = order.length; to < pairs; to += 4) {
+      const a = 2 * order[to];
+      const b = a + quarter;
+      const c = b + quarter;
+      const d = c + quarter;
+      const aRe = signal[a] * window[a];
+      const aIm = signal[a + 1] * window[a + 1];
+      const bRe = signal[b] * window[b];
+      const bIm = signal[b + 1] * window[b + 1];
+      const cRe = signal[c] * window[c];
+      const cIm = signal[c + 1] * window[c + 1];
+      const dRe = signal[d] * window[d];
+      const dIm = signal[d + 1] * window[d + 1];
+      re[to] = aRe + cRe + (bRe + dRe);
+      im[to] = aIm + cIm + (bIm + dIm);
+      re[to + 1] = aRe - cRe + (bIm - dIm);
+      im[to + 1] = aIm - cIm - (bRe - dRe);
+      re[to + 2] = aRe + cRe - (bRe + dRe);
+      im[to + 2] = aIm + cIm - (bIm + dIm);
+      re[to + 3] = aRe - cRe - (bIm - dIm);
+      im[to + 3] = aIm - cIm + (bRe - dRe);
+    }
+  }
+
+  /** Joins the work area's transforms of some length, four at a time, until they are one. */
+  private joinUp(length: number): void {
     const { cos, sin, size } = this;
     const { re, im } = this.work;
     const pairs = size / 2;
-    for (let quarter = 1; quarter < pairs; quarter *= 4) {
+    for (let quarter = length; quarter < pairs; quarter *= 4) {
       const span = 4 * quarter;
       for (let k = 0; k < quarter; k++) {
         const turn = (k * size) / span;
@@ -96,8 +120,9 @@ export class Fft {
           y = im[d];
           const dRe = x * cosD + y * sinD;
           const dIm = y * cosD - x * sinD;
-          x = re[a];
-          y = im[a];
+          // Hermes reuses a sum only when it knows that both sides are numbers.
+          x = +re[a];
+          y = +im[a];
           re[a] = x + cRe + (bRe + dRe);
           im[a] = y + cIm + (bIm + dIm);
           re[b] = x - cRe + (bIm - dIm);
@@ -119,10 +144,12 @@ export class Fft {
       const lowIm = im[low];
       const evenRe = (lowRe + re[high]) * 0.5;
       const evenIm = (lowIm - im[high]) * 0.5;
+      const x = lowIm - evenIm;
+      const y = evenRe - lowRe;
       const c = cos[low];
       const s = sin[low];
-      const oddRe = c * (lowIm - evenIm) - s * (lowRe - evenRe);
-      const oddIm = -c * (lowRe - evenRe) - s * (lowIm - evenIm);
+      const oddRe = x * c + y * s;
+      const oddIm = y * c - x * s;
       outRe[low] = evenRe + oddRe;
       outIm[low] = oddIm + evenIm;
       outRe[high] = evenRe - oddRe;

@@ -18,9 +18,11 @@ const FAINTEST_RING = powerRatio(-20);
 /** The search for the start ends with the loudest 6 ms. */
 const PEAK_SAMPLES = 96;
 /** Sound this far under that peak is not yet the attack. */
-const NOT_YET = powerRatio(-23);
+const NOT_YET = powerRatio(-20);
 /** The fewest samples that give a stretch a loudness. */
 const LEAST_SAMPLES = 12;
+/** An eighth of a millisecond. */
+const STRIDE = 2;
 
 /** The sample that most likely splits a signal into a quiet stretch and a loud one. */
 function changePoint(signal: Float64Array): number {
@@ -39,7 +41,7 @@ function changePoint(signal: Float64Array): number {
   const floor = (NOT_YET * peak) / PEAK_SAMPLES;
   let best = signal.length / 2;
   let leastCost = Infinity;
-  for (let at = LEAST_SAMPLES; at < end - LEAST_SAMPLES; at++) {
+  for (let at = LEAST_SAMPLES; at < end - LEAST_SAMPLES; at += STRIDE) {
     const quiet = floor + energy[at] / at;
     const loud = floor + (energy[end] - energy[at]) / (end - at);
     const cost = at * Math.log(quiet) + (end - at) * Math.log(loud);
