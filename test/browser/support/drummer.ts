@@ -1,32 +1,27 @@
 import { expect, type Page } from '@playwright/test';
-import { CLICK_SAMPLES, SAMPLE_NAMES } from '@/core/sound/samples';
+import { CLICK_SAMPLES, SAMPLE_NAMES, type SampleName } from '@/core/sound/samples';
 import { samplePath } from '@/dev/cli/sampleBank';
 import { readWav } from '@/dev/cli/wav';
 import { button, tab } from './app';
-import { installRoom } from './room';
+import { type Fingerprint, installRoom, type Recording, type Settings } from './room';
 
-interface Settings {
-  /** On the speaker, the microphone also hears the app. */
-  route: 'headphones' | 'speaker';
-  /** How late everything reaches the microphone. */
-  delayMs: number;
-  speakerGain: number;
-}
+export type Drummer = Awaited<ReturnType<typeof simulateDrummer>>;
 
 /** A rep time, alone or with a gain and a sound: the name of one of the app's, or a WAV's path. */
-type Stroke = number | { seconds: number; gain?: number; sound?: string };
+export type Stroke = number | { seconds: number; gain?: number; sound?: string };
 
 const USUAL_SETTINGS: Settings = { route: 'headphones', delayMs: 60, speakerGain: 0.25 };
 const USUAL_STROKE = { gain: 0.5, sound: 'snareShot' };
 
-function fingerprintOf(name) {
+function fingerprintOf(name: SampleName): Fingerprint {
   const { sampleRate, samples } = readWav(samplePath(name));
   const power = samples.reduce((sum, x) => sum + x * x, 0) / samples.length;
   return { name, power, seconds: samples.length / sampleRate };
 }
 
-function recordingOf(sound) {
-  const { sampleRate, samples } = readWav(SAMPLE_NAMES.includes(sound) ? samplePath(sound) : sound);
+function recordingOf(sound: string): Recording {
+  const name = SAMPLE_NAMES.find((known) => known === sound);
+  const { sampleRate, samples } = readWav(name ? samplePath(name) : sound);
   return { sampleRate, samples: [...samples] };
 }
 
@@ -81,7 +76,10 @@ export async function simulateDrummer(
         ),
       );
       return takes.map((sounds) =>
-        sounds.map((sound) => ({ ...sound, isClick: CLICK_SAMPLES.includes(sound.sample) })),
+        sounds.map((sound) => ({
+          ...sound,
+          isClick: CLICK_SAMPLES.some((click) => click === sound.sample),
+        })),
       );
     },
 
@@ -112,7 +110,7 @@ export async function openCalibration(page: Page) {
 /** From any tab and back to Home in about five seconds, by holding an earbud to the microphone. */
 export async function calibrateHeadphones(
   page: Page,
-  drummer,
+  drummer: Drummer,
   kind: 'Wired' | 'Bluetooth' = 'Wired',
 ) {
   await openCalibration(page);
