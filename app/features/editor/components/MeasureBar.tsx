@@ -1,23 +1,22 @@
-import Slider from '@react-native-community/slider';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
+import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { select } from '@/core/music/edits/draft';
 import { addMeasure } from '@/core/music/edits/measures';
 import { partAt } from '@/core/music/edits/slots';
 import { labelText, measureLabels } from '@/core/music/measureLabels';
-import { space, TOUCH_TARGET, usePalette } from '@/theme';
+import { space } from '@/theme';
 import type { Editing } from '../hooks/useDraft';
 import { MeasureOptions } from './MeasureOptions';
 
-/** A longer piece also gets a slider. Screen readers and keys use the arrows. */
+/** A longer piece also gets a slider. */
 const MEASURES_TO_STEP_THROUGH = 8;
 
 /** Moves between measures, and adds and removes them. */
 export function MeasureBar(editing: Editing): ReactElement {
   const { draft, setDraft, edit } = editing;
-  const palette = usePalette();
   const [showsOptions, setShowsOptions] = useState(false);
   const { name, measures } = partAt(draft);
   const index = draft.cursor.measureIndex;
@@ -60,20 +59,13 @@ export function MeasureBar(editing: Editing): ReactElement {
         />
       </View>
       {measures.length > MEASURES_TO_STEP_THROUGH && (
-        <View aria-hidden>
-          <Slider
-            minimumValue={1}
-            maximumValue={measures.length}
-            step={1}
-            value={index + 1}
-            onValueChange={(place) => goTo(place - 1)}
-            tapToSeek
-            thumbTintColor={palette.primary}
-            minimumTrackTintColor={palette.primary}
-            maximumTrackTintColor={palette.outline}
-            style={styles.slider}
-          />
-        </View>
+        <Slider
+          minimumValue={1}
+          maximumValue={measures.length}
+          step={1}
+          value={index + 1}
+          onValueChange={(place) => goTo(place - 1)}
+        />
       )}
       {showsOptions && (
         <MeasureOptions {...editing} title={title} onClose={() => setShowsOptions(false)} />
@@ -85,5 +77,4 @@ export function MeasureBar(editing: Editing): ReactElement {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   place: { flex: 1 },
-  slider: { height: TOUCH_TARGET, marginHorizontal: space.sm },
 });
