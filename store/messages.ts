@@ -10,8 +10,9 @@ export interface Question {
 }
 
 interface Messages {
-  /** Shown one after the other. */
+  /** Shown together, so that none turns up after its screen is gone. */
   messages: string[];
+  /** Asked one after the other. */
   questions: (Question & { resolve: (confirmed: boolean) => void })[];
 }
 
@@ -25,8 +26,10 @@ export function showError(error: unknown): void {
   showMessage(error instanceof Error ? error.message : String(error));
 }
 
-export function dismissMessage(): void {
-  useMessages.setState(({ messages }) => ({ messages: messages.slice(1) }));
+export function dismissMessage(message: string): void {
+  useMessages.setState(({ messages }) => ({
+    messages: messages.filter((other) => other !== message),
+  }));
 }
 
 export function ask(question: Question): Promise<boolean> {

@@ -2,8 +2,6 @@ export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 
 export const radius = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, pill: 999 } as const;
 
-export const motionMs = { quick: 200, usual: 300, slow: 500 } as const;
-
 export const shadow = {
   low: '0 1px 3px rgba(10, 16, 30, 0.08)',
   middle: '0 2px 10px rgba(10, 16, 30, 0.12)',
@@ -18,6 +16,8 @@ export const font = {
 } as const;
 
 export const TOUCH_TARGET = 44;
+
+export const HEADER_HEIGHT = 56;
 
 /** On a tablet, content keeps to a column this wide. */
 export const COLUMN_WIDTH = 680;

@@ -1,27 +1,25 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { answer, dismissMessage, useMessages } from '@/store/messages';
+import { answer, useMessages } from '@/store/messages';
+import { COLUMN_WIDTH, HEADER_HEIGHT } from '@/theme';
+import { Toast } from './Toast';
 
 /** Shows what `showMessage` and `ask` were given, over any screen. */
 export function MessageHost(): ReactElement {
-  const message = useMessages(({ messages }) => messages.at(0));
+  const insets = useSafeAreaInsets();
+  const messages = useMessages((state) => state.messages);
   const question = useMessages(({ questions }) => questions.at(0));
   return (
     <>
-      {message !== undefined && (
-        <Snackbar
-          key={message}
-          visible
-          onDismiss={dismissMessage}
-          wrapperStyle={styles.clearOfTabs}
-        >
-          {message}
-        </Snackbar>
-      )}
+      <View style={[styles.toasts, { top: insets.top + HEADER_HEIGHT }]}>
+        {messages.map((message) => (
+          <Toast key={message} message={message} />
+        ))}
+      </View>
       {question && (
         <Sheet title={question.title} onClose={() => answer(false)}>
           <Text>{question.message}</Text>
@@ -41,4 +39,13 @@ export function MessageHost(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ clearOfTabs: { bottom: 72, pointerEvents: 'none' } });
+// Under the header, since every screen keeps its main controls at the bottom.
+const styles = StyleSheet.create({
+  toasts: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    pointerEvents: 'none',
+  },
+});

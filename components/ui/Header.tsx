@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/theme';
+import { HEADER_HEIGHT, space } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: space.sm,
   },
   title: { flex: 1 },
