@@ -61,7 +61,7 @@ export const LIGHT: Palette = {
   late: '#A34E00',
   paper: '#FFFFFF',
   ink: '#0E121B',
-  inkFaint: '#A5ADBC',
+  inkFaint: '#8B94A7',
   scrim: 'rgba(10, 16, 30, 0.5)',
 };
 
