@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTheme } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { Theme } from '@/theme/paperTheme';
 import { AboutScreen } from '../features/about/AboutScreen';
 import { SignInScreen } from '../features/account/SignInScreen';
@@ -23,6 +24,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function Navigation(): ReactElement {
   const { dark, palette } = useTheme<Theme>();
+  const animation = useReducedMotion() ? 'fade' : 'default';
   const colors = {
     primary: palette.primary,
     background: palette.background,
@@ -36,7 +38,7 @@ export function Navigation(): ReactElement {
       theme={{ ...DefaultTheme, dark, colors }}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Book" component={BookScreen} />
         <Stack.Screen name="Practice" component={PracticeScreen} />

@@ -15,12 +15,12 @@ const VIEWS = [
   { widthPx: 804, heightPx: 1000 },
 ];
 
-function rollOf(id, view, wantedSpacePx, passes = null) {
+function rollOf(id, view, wantedSpacePx, passes = null, motion = {}) {
   const piece = bookPiece(id);
   const timeline = buildTimeline(piece, setupOf(piece, { tempo: 120 }));
   const { page, spacePx } = loopPage(timeline, view, wantedSpacePx);
   const viewHeight = view.heightPx / spacePx;
-  return { timeline, viewHeight, roll: new ScoreRoll(timeline, page, viewHeight, passes) };
+  return { timeline, viewHeight, roll: new ScoreRoll(timeline, page, viewHeight, passes, motion) };
 }
 
 const anyMoment = fc.record({
@@ -62,6 +62,18 @@ test("a measure and the next are both in view, the loop's start included", () =>
     }),
     { seed: 2, numRuns: 60 },
   );
+});
+
+test('with reduced motion, the page steps to the line being played and rests there', () => {
+  const { timeline, roll } = rollOf('book-eights', VIEWS[1], 14, null, { reducesMotion: true });
+  const tops = new Set();
+  for (let now = 0; now < passStart(timeline, 2); now += 0.11) {
+    const place = roll.placeAt(now);
+    const { lines, scrollY } = roll.viewAt(place);
+    expect(valueAt(scrollY, now)).toBe(lines.find(({ key }) => key === place).y);
+    tops.add(valueAt(scrollY, now));
+  }
+  expect(tops.size).toBeGreaterThan(4);
 });
 
 test('a set shows no line after its last pass', () => {

@@ -37,8 +37,8 @@ export class ScoreRoll {
   private readonly lastPlace: number;
   /** A loop that fits in the view stands still. */
   private readonly isStill: boolean;
-  /** With room for three lines, the page glides all the time instead of turning at each line. */
-  private readonly glides: boolean;
+  /** How long the page may take over each line. With room for three, it glides all the time. */
+  private readonly turnSeconds: number;
   private engraved = new Map<number, EngravedLine>();
 
   constructor(
@@ -46,10 +46,12 @@ export class ScoreRoll {
     private readonly page: Page,
     private readonly viewHeight: number,
     passes: number | null,
+    { reducesMotion = false } = {},
   ) {
     this.lastPlace = (passes ?? Infinity) * page.lines.length - 1;
     this.isStill = page.height <= viewHeight;
-    this.glides = tallestRun(page, 3) <= viewHeight;
+    const smoothSeconds = tallestRun(page, 3) <= viewHeight ? Infinity : TURN_SECONDS;
+    this.turnSeconds = reducesMotion ? 0 : smoothSeconds;
   }
 
   placeAt(repSeconds: number): number {
@@ -111,10 +113,7 @@ export class ScoreRoll {
 
   private scrollStops(place: number): Stop[] {
     const from = this.startSeconds(place);
-    const until = Math.min(
-      this.startSeconds(place + 1),
-      this.glides ? Infinity : from + TURN_SECONDS,
-    );
+    const until = Math.min(this.startSeconds(place + 1), from + this.turnSeconds);
     const topAt = (at: number): number => (this.isStill ? 0 : this.yAt(Math.max(0, at)));
     return [
       [from, topAt(place - 1)],

@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import { valueAt } from '@/core/practice/keyframes';
 import { loopPage, type ViewSize } from '@/core/practice/loopPage';
 import { ScoreRoll } from '@/core/practice/scoreRoll';
@@ -22,10 +22,15 @@ export const RollingPage = memo(function RollingPage(
   const { timeline, passes, take } = set;
   const palette = usePalette();
   const wantedSpacePx = useSpacePx(widthPx);
+  const reducesMotion = useReducedMotion();
   const { roll, spacePx } = useMemo(() => {
     const fit = loopPage(timeline, { widthPx, heightPx }, wantedSpacePx);
-    return { ...fit, roll: new ScoreRoll(timeline, fit.page, heightPx / fit.spacePx, passes) };
-  }, [timeline, passes, widthPx, heightPx, wantedSpacePx]);
+    const viewHeight = heightPx / fit.spacePx;
+    return {
+      ...fit,
+      roll: new ScoreRoll(timeline, fit.page, viewHeight, passes, { reducesMotion }),
+    };
+  }, [timeline, passes, widthPx, heightPx, wantedSpacePx, reducesMotion]);
   const place = useTakeValue(take, (seconds) => roll.placeAt(seconds));
   const { lines, playheadX, playheadY, scrollY } = useMemo(() => roll.viewAt(place), [roll, place]);
 
