@@ -52,7 +52,7 @@ async function playRep({ beats = 8, ...request } = {}) {
 
 async function expectTrueRep() {
   const rep = await playRep({ beats: 4 });
-  await phone.run(4.5);
+  await phone.run(4.5 + phone.outputWakeSeconds);
   expect(rep.take.stop()).toEqual({ silent: false });
   expect(rep.heard).toHaveLength(4);
   expect(rep.worstErrorMs()).toBeLessThan(3);
@@ -92,6 +92,17 @@ describe('stroke times on a phone', () => {
     },
   );
 
+  it.each([
+    ['headphones', {}],
+    ['the speaker', { output: SPEAKER, leak: 0.2 }],
+  ])('hold on %s when the output is slow to wake', async (_, route) => {
+    for (const outputWakeSeconds of [0.05, 0.2, 0.7]) {
+      Object.assign(phone, route, { outputWakeSeconds, busySeconds: 0 });
+      await expectTrueRep();
+      releaseAudio();
+    }
+  });
+
   it('hold through ten minutes in which the clocks drift 90 ms apart', async () => {
     phone.reset({ inputDrift: 100e-6, outputDrift: -50e-6 });
     const rep = await playRep({ beats: 1200 });
@@ -114,7 +125,7 @@ describe('stroke times on a phone', () => {
 
   it.each([2, 7, 100])('are not vouched for after %i dropped buffers', async (buffers) => {
     const rep = await playRep({ beats: 20 });
-    await phone.run(6.5);
+    await phone.run(6.75);
     phone.recorder.drop(buffers);
     await phone.run(4);
     expect(rep.onInterrupted.mock.calls).toEqual([['microphoneLost']]);
@@ -164,6 +175,16 @@ describe('a take', () => {
     await expectTrueRep();
     expect(phone.recorder).toBe(recorder);
     expect(phone.session.iosCategory).toBe('playAndRecord');
+  });
+
+  it('asks for the microphone once, and leaves the session fit for playing a reel', async () => {
+    for (let start = 0; start < 2; start++) {
+      await playRep();
+      releaseAudio();
+      await phone.run(1);
+    }
+    expect(phone.permissionRequests).toBe(1);
+    expect(phone.options).toEqual({ iosCategory: 'playback', iosMode: 'default' });
   });
 
   it('leaves the microphone off for Listen, and turns it on for the rep after', async () => {

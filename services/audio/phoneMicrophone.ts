@@ -5,19 +5,29 @@ import type { DeviceEvents } from './platformType';
 const BLOCK_FRAMES = 512;
 /** Callbacks can keep step with the output's buffers, so its clock is also read between them. */
 const OUTPUT_READ_MS = 15;
+/** A waking output fills its buffers and then stands still. Past this much, its clock is steady. */
+const WAKING_SECONDS = 0.25;
+
+export interface PhoneMicrophone {
+  /** The output's clock, held at the time from which the microphone is heard until it gets there. */
+  clockSeconds: () => number;
+  stop: () => Promise<void>;
+}
 
 const nowSeconds = (): number => performance.now() / 1000;
 
-/** Starts the recorder, and then the context. Returns the way to stop, or null if it won't start. */
+/** Starts the recorder, and then the context. Null if the recorder won't start. */
 export async function startPhoneMicrophone(
   context: AudioContext,
   { onBlock, onInterrupted }: DeviceEvents,
-): Promise<(() => Promise<void>) | null> {
+): Promise<PhoneMicrophone | null> {
   const { sampleRate } = context;
   const recorder = new AudioRecorder();
-  let clock: MicrophoneClock | null = null;
-  const readOutput = (): void => clock?.readOutput(context.currentTime, nowSeconds());
-  const timer = setInterval(readOutput, OUTPUT_READ_MS);
+  const clock = new MicrophoneClock();
+  let steadyFromSeconds = Infinity;
+  const isSteady = (): boolean => context.currentTime >= steadyFromSeconds;
+  const readOutput = (): void => clock.readOutput(context.currentTime, nowSeconds());
+  const timer = setInterval(() => isSteady() && readOutput(), OUTPUT_READ_MS);
 
   async function stop(): Promise<void> {
     clearInterval(timer);
@@ -30,7 +40,7 @@ export async function startPhoneMicrophone(
   recorder.onAudioReady(
     { sampleRate, bufferLength: BLOCK_FRAMES, channelCount: 1 },
     ({ buffer, numFrames, when }) => {
-      if (!clock) return;
+      if (!isSteady()) return;
       readOutput();
       const seconds = clock.stamp(when, numFrames / sampleRate, nowSeconds());
       if (seconds === null) onInterrupted('microphoneLost', clock.trustedSeconds);
@@ -40,11 +50,11 @@ export async function startPhoneMicrophone(
 
   try {
     if ((await recorder.start()).status === 'error') return null;
-    // On iOS the recorder restarts the engine, so the clocks are joined only once both run.
+    // On iOS the recorder restarts the engine, so even an output that was running wakes again.
     await context.resume();
-    clock = new MicrophoneClock();
-    return stop;
+    steadyFromSeconds = context.currentTime + WAKING_SECONDS;
+    return { clockSeconds: () => Math.max(steadyFromSeconds, context.currentTime), stop };
   } finally {
-    if (!clock) await stop();
+    if (steadyFromSeconds === Infinity) await stop();
   }
 }

@@ -1,4 +1,4 @@
-import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import {
   AudioContext,
   AudioManager,
@@ -8,7 +8,7 @@ import {
 import { SAMPLE_FILE_RATE } from '@/core/sound/samples';
 import { takeTurns } from '../storage/turns';
 import { phoneOutput } from './outputs';
-import { startPhoneMicrophone } from './phoneMicrophone';
+import { type PhoneMicrophone, startPhoneMicrophone } from './phoneMicrophone';
 import type {
   AudioDevice,
   AudioPlatform,
@@ -36,17 +36,23 @@ const loadSounds = sampleLoader((name) => decodeAudioData(SOUND_FILES[name], SAM
 /** The phone has one audio session: a device must be through closing before the next opens. */
 const inTurn = takeTurns();
 
+/** Asked only when needed: on Android any request sends the app to the background and back. */
+async function mayUseMicrophone(): Promise<boolean> {
+  const { granted } = await getRecordingPermissionsAsync();
+  return granted || (await requestRecordingPermissionsAsync()).granted;
+}
+
 function openDevice(events: DeviceEvents): AudioDevice {
   let context: AudioContext | null = null;
   let sampler: Sampler | null = null;
-  let stopMicrophone: (() => Promise<void>) | null = null;
+  let listening: PhoneMicrophone | null = null;
   const interruptions = AudioManager.addSystemEventListener('interruption', ({ type }) => {
     if (type === 'began') events.onInterrupted('interrupted');
   });
 
   async function prepare(wantsMicrophone: boolean): Promise<ReadyDevice> {
-    if (sampler && stopMicrophone) return { sampler, microphone: 'on' };
-    const mayListen = wantsMicrophone && (await requestRecordingPermissionsAsync()).granted;
+    if (sampler && listening) return { sampler, microphone: 'on' };
+    const mayListen = wantsMicrophone && (await mayUseMicrophone());
     AudioManager.setAudioSessionOptions(mayListen ? LISTENING : PLAYING);
     await AudioManager.setAudioSessionActivity(true);
     AudioManager.observeAudioInterruptions(true);
@@ -55,8 +61,9 @@ function openDevice(events: DeviceEvents): AudioDevice {
     sampler ??= samplerOf(context, await loadSounds());
     let microphone: Microphone = wantsMicrophone ? 'denied' : 'off';
     if (mayListen) {
-      stopMicrophone = await startPhoneMicrophone(context, events);
-      microphone = stopMicrophone ? 'on' : 'unavailable';
+      listening = await startPhoneMicrophone(context, events);
+      if (listening) sampler = { ...sampler, clockSeconds: listening.clockSeconds };
+      microphone = listening ? 'on' : 'unavailable';
     }
     await context.resume();
     return { sampler, microphone };
@@ -65,8 +72,10 @@ function openDevice(events: DeviceEvents): AudioDevice {
   async function close(): Promise<void> {
     interruptions.remove();
     AudioManager.observeAudioInterruptions(false);
-    await stopMicrophone?.();
+    await listening?.stop();
     await context?.close();
+    // expo-video keeps the options that it finds, and iOS refuses a recording's for playback.
+    AudioManager.setAudioSessionOptions(PLAYING);
     await AudioManager.setAudioSessionActivity(false);
   }
 

@@ -24,6 +24,8 @@ const USUAL = {
   outputLatency: 0.06,
   inputLatency: 0.015,
   bufferFrames: 256,
+  /** How much longer than the microphone the output takes to get going. */
+  outputWakeSeconds: 0,
   /** How much faster than the system's clock each side's crystal runs. */
   outputDrift: 0,
   inputDrift: 0,
@@ -41,6 +43,7 @@ export const phone = {
       context: null,
       recorder: null,
       session: null,
+      permissionRequests: 0,
     };
     Object.assign(phone, USUAL, idle, changes);
   },
@@ -91,7 +94,7 @@ export class AudioContext {
     return this.startedAt + when / (1 + phone.outputDrift) + phone.outputLatency;
   }
   async resume() {
-    this.startedAt = Math.min(this.startedAt, now() + 0.1 * random());
+    this.startedAt = Math.min(this.startedAt, now() + phone.outputWakeSeconds + 0.1 * random());
   }
   async close() {
     phone.context = null;
@@ -179,8 +182,15 @@ export class AudioRecorder {
   }
 }
 
-/** Stands in for expo-audio. */
-export const requestRecordingPermissionsAsync = async () => ({ granted: phone.isPermitted });
+// These two stand in for expo-audio.
+export const getRecordingPermissionsAsync = async () => ({
+  granted: phone.isPermitted && phone.permissionRequests > 0,
+});
+
+export function requestRecordingPermissionsAsync() {
+  phone.permissionRequests++;
+  return getRecordingPermissionsAsync();
+}
 
 /** Jest gives every asset the same number, so here each file is its sample's name. */
 export const SOUND_FILES = bySample((name) => name);
