@@ -1,10 +1,12 @@
 import { createListener } from '@/core/listening/listener';
 import type { ListenerOptions } from '@/core/listening/types';
-import type { Recording } from './wav';
+import type { WavReader } from './wav';
+
+const BLOCK_SAMPLES = 4096;
 
 /** The strokes in a recording that starts at rep time zero. A silent take has none. */
 export function strokesIn(
-  { sampleRate, samples }: Recording,
+  { sampleRate, length, read }: WavReader,
   options: Omit<ListenerOptions, 'sampleRate' | 'onStroke'>,
 ): number[] {
   const strokes: number[] = [];
@@ -13,6 +15,9 @@ export function strokesIn(
     sampleRate,
     onStroke: (seconds) => strokes.push(seconds),
   });
-  listener.hear(samples, 0);
+  const block = new Float32Array(BLOCK_SAMPLES);
+  for (let from = 0; from < length; from += BLOCK_SAMPLES) {
+    listener.hear(read(from, block.subarray(0, length - from)), from / sampleRate);
+  }
   return listener.finish().silent ? [] : strokes;
 }

@@ -8,12 +8,16 @@ import { Leftovers } from './leftovers';
 import { Reference } from './reference';
 
 /** Sounds that still ring show the old lateness again, so following it in full would overshoot. */
-const LATENESS_STEP = 0.7;
+const LATENESS_STEP = 0.85;
 /** The drift is a mean over the take so far, within these bounds. */
 const LEAST_DRIFT_FRAMES = FRAMES_PER_SECOND;
 const MOST_DRIFT_FRAMES = 8 * FRAMES_PER_SECOND;
 /** This long after a stroke, what the microphone hears is no longer the player. */
 const QUIET_AFTER_SECONDS = 0.15;
+/** An echo that is this far out cancels badly, so what seems to be a stroke may well be the app. */
+const SLIP_SAMPLES = 0.2;
+/** How far the echo is blamed for more being left than usual. Even a quiet spell may hide a tap. */
+const BLAME = { playing: 0, quiet: 0.25, slipped: 0.5 };
 
 /** Takes the app's own sound out of what the microphone hears. */
 export class EchoCanceller {
@@ -24,6 +28,7 @@ export class EchoCanceller {
   private readonly leftPowers = new Float64Array(BANDS);
   private frames = 0;
   private driftPerFrame = 0;
+  private hasSlipped = false;
 
   /** `origin` is the sample at which rep time zero is heard. It follows the clocks as they drift. */
   constructor(
@@ -46,13 +51,15 @@ export class EchoCanceller {
     analyzeFrame(reference.frameAt(frameAt), played);
     path.cancel(heard, played);
     measureBands(heard, leftPowers);
-    leftovers.follow(path, leftPowers, restSeconds > QUIET_AFTER_SECONDS);
+    const usualBlame = restSeconds > QUIET_AFTER_SECONDS ? BLAME.quiet : BLAME.playing;
+    leftovers.follow(path, leftPowers, this.hasSlipped ? BLAME.slipped : usualBlame);
     return leftovers.mask;
   }
 
   /** Lateness that keeps coming is the clocks' drift, which carries the origin on between sounds. */
   private followLateness(lateness: number): void {
     const step = LATENESS_STEP * lateness;
+    this.hasSlipped = Math.abs(lateness) > SLIP_SAMPLES;
     this.origin += step;
     this.driftPerFrame += step / clamp(this.frames, LEAST_DRIFT_FRAMES, MOST_DRIFT_FRAMES);
   }

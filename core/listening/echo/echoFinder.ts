@@ -12,7 +12,7 @@ const USUAL_SEARCH_SECONDS = 1.5;
 /** The answer is due this long before the music, since a first stroke can be early. */
 const DUE_SECONDS = 0.1;
 /** When taps hide some clicks, the rest fit a beat away too. The likelier latency wins a near tie. */
-const NEAR_TIE = 0.7;
+const NEAR_TIE = 0.9;
 /** Half of the shortest beat. With no latency stored, the likely ones run from zero to twice this. */
 const LIKELY_WITHIN = 0.125 * RATE;
 

@@ -10,7 +10,9 @@ const DOUBT_GROWTH = 4e-4;
 const OTHER_HOLD = 0.5;
 /** The weight of evidence that a correction must outdo: for one frame, and for good. */
 const FRAME_CAUTION = 2;
-const LASTING_CAUTION = 40;
+const LASTING_CAUTION = 10;
+/** An echo that fits worse than this is too far out for its turn to be scaled up safely. */
+const LEAST_FIT = 0.5;
 
 /** How one frame's echo differs as a whole from the expected one. */
 interface Correction {
@@ -55,6 +57,7 @@ export class EchoPath {
     const { re: responseRe, im: responseIm } = this.response;
     const { re: expectedRe, im: expectedIm } = this.expected;
     const { others } = this;
+    const least = LEAST_POWER;
     let louder = 0;
     let louderWeight = 0;
     let turned = 0;
@@ -68,7 +71,7 @@ export class EchoPath {
       const echoIm = (expectedIm[bin] = hRe * xIm + hIm * xRe);
       const restRe = heardRe[bin] - echoRe;
       const restIm = heardIm[bin] - echoIm;
-      const other = OTHER_HOLD * others[bin] + restRe * restRe + restIm * restIm + LEAST_POWER;
+      const other = OTHER_HOLD * others[bin] + restRe * restRe + restIm * restIm + least;
       const weight = (echoRe * echoRe + echoIm * echoIm) / other;
       others[bin] = other;
       louder += (restRe * echoRe + restIm * echoIm) / other;
@@ -78,12 +81,11 @@ export class EchoPath {
     }
     const late = -turned * TURN_PER_SAMPLE;
     const lateWeight = turnedWeight * TURN_PER_SAMPLE * TURN_PER_SAMPLE;
+    const gain = 1 + louder / (louderWeight + FRAME_CAUTION);
     this.lateSum += late;
-    this.lateWeight += lateWeight;
-    return {
-      gain: 1 + louder / (louderWeight + FRAME_CAUTION),
-      turn: (-TURN_PER_SAMPLE * late) / (lateWeight + FRAME_CAUTION),
-    };
+    // The turn shows in proportion to the part of the echo that still fits.
+    this.lateWeight += lateWeight * Math.max(LEAST_FIT, gain);
+    return { gain, turn: (-TURN_PER_SAMPLE * late) / (lateWeight + FRAME_CAUTION) };
   }
 
   private subtractAndLearn(heard: Spectrum, played: Spectrum, { gain, turn }: Correction): void {
@@ -93,10 +95,11 @@ export class EchoPath {
     const { re: expectedRe, im: expectedIm } = this.expected;
     const { doubts, others, echoPowers, doubtPowers } = this;
     const swell = Math.max(1, gain * gain);
-    for (let band = 0, bin = BAND_EDGES[0]; band < BANDS; band++) {
+    const edges = BAND_EDGES;
+    for (let band = 0, bands = BANDS, bin = edges[0]; band < bands; band++) {
       let echoPower = 0;
       let doubtPower = 0;
-      for (const end = BAND_EDGES[band + 1]; bin < end; bin++) {
+      for (const end = edges[band + 1]; bin < end; bin++) {
         const echoRe = expectedRe[bin];
         const echoIm = expectedIm[bin];
         const restRe = (heardRe[bin] -= gain * echoRe - turn * bin * echoIm);

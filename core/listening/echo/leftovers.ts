@@ -6,15 +6,14 @@ import type { EchoPath } from './echoPath';
 const FIRST_SHARE = powerRatio(-6);
 const LEAST_SHARE = powerRatio(-24);
 const MOST_SHARE = 1;
-/** How far a share moves toward what one sound left, when that was less and when it was more. */
+/** How far a share moves toward what one sound left, when that was less. */
 const STEP_DOWN = 0.4;
-const STEP_UP = 0.3;
 /** One sound leaves more than the next, by up to this much. */
 const MARGIN = powerRatio(4);
 /** The room's reverberation falls by this in each frame. */
 const ROOM_DECAY = 0.92;
-/** Distortion spreads this much of a sound over every bin. */
-const SPREAD_PER_BIN = powerRatio(-10) / sum(BAND_WIDTHS);
+/** Distortion spreads a tenth of what is left evenly over the spectrum. */
+const SPREADS = BAND_WIDTHS.map((width) => width / sum(BAND_WIDTHS) / 10);
 /** A new sound doubles the echo's power, held with this decay. */
 const ATTACK_RISE = 2;
 const ATTACK_HOLD = 0.7;
@@ -31,35 +30,35 @@ export class Leftovers {
   private heldPower = 0;
   private framesSinceAttack = Infinity;
 
-  follow({ echoPowers, doubtPowers }: EchoPath, left: Float64Array, isPlayerQuiet: boolean): void {
+  /** A stroke also adds to what is `left`, so `stepUp`, from 0 to 1, says how far to believe more. */
+  follow({ echoPowers, doubtPowers }: EchoPath, left: Float64Array, stepUp: number): void {
     const { mask, shares, echoPeaks, leftPeaks } = this;
-    let power = 0;
-    for (let band = 0; band < BANDS; band++) power += echoPowers[band];
+    const bands = mask.length;
+    let power = LEAST_POWER;
+    for (let band = 0; band < bands; band++) power += echoPowers[band];
     if (power > ATTACK_RISE * this.heldPower && this.framesSinceAttack > JUDGED_AFTER_FRAMES) {
       this.framesSinceAttack = 0;
       leftPeaks.fill(0);
     }
     this.heldPower = Math.max(power, ATTACK_HOLD * this.heldPower);
 
-    for (let band = 0; band < BANDS; band++) {
-      const echo = echoPowers[band] + SPREAD_PER_BIN * BAND_WIDTHS[band] * power + LEAST_POWER;
+    for (let band = 0; band < bands; band++) {
+      const echo = echoPowers[band] + SPREADS[band] * power;
       const oldEcho = ROOM_DECAY * echoPeaks[band];
       const oldLeft = ROOM_DECAY * leftPeaks[band];
       echoPeaks[band] = echo > oldEcho ? echo : oldEcho;
       leftPeaks[band] = left[band] > oldLeft ? left[band] : oldLeft;
       mask[band] = MARGIN * shares[band] * echoPeaks[band] + doubtPowers[band];
     }
-    if (this.framesSinceAttack++ === JUDGED_AFTER_FRAMES) this.learnShares(isPlayerQuiet);
+    if (this.framesSinceAttack++ === JUDGED_AFTER_FRAMES) this.learnShares(stepUp);
   }
 
-  /** A stroke only ever adds to what is left, so near one a share may fall but not climb. */
-  private learnShares(isPlayerQuiet: boolean): void {
+  private learnShares(stepUp: number): void {
     const { shares, echoPeaks, leftPeaks } = this;
     for (let band = 0; band < BANDS; band++) {
       const change =
         clamp(leftPeaks[band] / echoPeaks[band], LEAST_SHARE, MOST_SHARE) / shares[band];
-      if (change < 1) shares[band] *= change ** STEP_DOWN;
-      else if (isPlayerQuiet) shares[band] *= change ** STEP_UP;
+      shares[band] *= change ** (change < 1 ? STEP_DOWN : stepUp);
     }
   }
 }

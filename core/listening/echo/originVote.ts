@@ -9,7 +9,7 @@ const SURE_EVIDENCE = 22;
  * than this many times what the same strokes give to a rival origin, from 1 to 100 ms away.
  */
 const DRUM_EVIDENCE_PER_CLICK = 9.5;
-const DRUM_EVIDENCE_PER_RIVAL = 4;
+const DRUM_EVIDENCE_PER_RIVAL = 6;
 const NEAREST_RIVAL = 0.001 * RATE;
 const FURTHEST_RIVAL = 0.1 * RATE;
 

@@ -35,31 +35,20 @@ function lowPassAt(sampleRate: number): Biquad[] {
   });
 }
 
-interface State {
-  /** The two filters' memories. */
-  first1: number;
-  first2: number;
-  second1: number;
-  second2: number;
-  previous: number;
-  lastOut: number;
-  /** In input samples, from the next one to the next output. */
-  untilOut: number;
-}
-
-const AT_REST = { first1: 0, first2: 0, second1: 0, second2: 0, previous: 0, lastOut: 0 };
-
 /** Brings a stream to the listening rate, with the same result however it is cut into blocks. */
 export class Resampler {
   private readonly step: number;
   private readonly filters: Biquad[];
-  private state: State;
+  /** Two values for each filter, then the last filtered sample and the last one kept. */
+  private readonly memory = new Float64Array(6);
+  /** In input samples, from the next one to the next output. */
+  private untilOut: number;
 
   /** The output comes `delay` of one of its samples late, from 0 to 1. */
   constructor(sampleRate: number, delay = 0) {
     this.step = sampleRate / RATE;
     this.filters = lowPassAt(sampleRate);
-    this.state = { ...AT_REST, untilOut: (1 - delay) * this.step };
+    this.untilOut = (1 - delay) * this.step;
   }
 
   /** The room that `run` needs for so many samples. */
@@ -69,31 +58,38 @@ export class Resampler {
 
   /** Returns how many samples it wrote. */
   run(input: Float32Array, out: Float64Array): number {
-    // Locals are several times faster than fields on Hermes.
-    const { step, filters } = this;
+    // Locals that are known to be numbers are several times faster than fields.
+    const { step, filters, memory } = this;
     const { b1, a1, a2 } = filters[0];
     const { b1: d1, a1: c1, a2: c2 } = filters[1];
     const gain = filters[0].gain * filters[1].gain;
-    let { first1, first2, second1, second2, previous, lastOut, untilOut } = this.state;
+    let first1 = memory[0];
+    let first2 = memory[1];
+    let second1 = memory[2];
+    let second2 = memory[3];
+    let previous = memory[4];
+    let lastOut = memory[5];
+    let untilOut = +this.untilOut;
+    const nudge = NUDGE;
     let written = 0;
     for (let i = 0, length = input.length; i < length; i++) {
       const sample = input[i];
       const halfway = sample + first1;
-      first1 = b1 * sample - a1 * halfway + first2;
-      first2 = sample - a2 * halfway;
+      first1 = b1 * sample + first2 - a1 * halfway;
+      first2 = sample + nudge - a2 * halfway;
       const smooth = halfway + second1;
-      second1 = d1 * halfway - c1 * smooth + second2;
+      second1 = d1 * halfway + second2 - c1 * smooth;
       second2 = halfway - c2 * smooth;
       for (; untilOut <= 0; untilOut += step) {
         const between = gain * (smooth + untilOut * (smooth - previous));
         out[written++] = between - EMPHASIS * lastOut;
         lastOut = between;
-        first2 += NUDGE;
       }
       untilOut -= 1;
       previous = smooth;
     }
-    this.state = { first1, first2, second1, second2, previous, lastOut, untilOut };
+    memory.set([first1, first2, second1, second2, previous, lastOut]);
+    this.untilOut = untilOut;
     return written;
   }
 }

@@ -2,10 +2,8 @@ import { evenEdges, measureBands, powerRatio, scaleBands } from '../signal/bands
 import { emptySpectrum, type Spectrum } from '../signal/fft';
 import { BINS, HOP, restoreFrame } from '../signal/frames';
 
-/** Of the frames kept, oldest first, those that come before an attack and those that hold it. */
+/** Two frames before an attack, one that may hold its start, two that hold it, and the latest. */
 const FRAMES = 6;
-const RING_FRAMES = [0, 1];
-const ATTACK_FRAMES = [3, 4];
 /** How far before the latest frame an attack can be placed. */
 export const REACH = (FRAMES - 2) * HOP;
 
@@ -17,6 +15,7 @@ const STANDS_OUT = powerRatio(5);
 const FAINTEST_RING = powerRatio(-20);
 /** The search for the start ends with the loudest 6 ms. */
 const PEAK_SAMPLES = 96;
+const EARLIEST_PEAK_END = 2 * HOP;
 /** Sound this far under that peak is not yet the attack. */
 const NOT_YET = powerRatio(-20);
 /** The fewest samples that give a stretch a loudness. */
@@ -24,15 +23,17 @@ const LEAST_SAMPLES = 12;
 /** An eighth of a millisecond. */
 const STRIDE = 2;
 
-/** The sample that most likely splits a signal into a quiet stretch and a loud one. */
-function changePoint(signal: Float64Array): number {
-  const energy = new Float64Array(signal.length + 1);
+/**
+ * The sample that most likely splits a signal into a quiet stretch and a loud one.
+ * `energy` is room for its running total, from zero.
+ */
+function changePoint(signal: Float64Array, energy: Float64Array): number {
   let end = 0;
   let peak = 0;
   for (let i = 1, total = 0; i < energy.length; i++) {
     total += signal[i - 1] * signal[i - 1];
     energy[i] = total;
-    if (i >= 2 * HOP && total - energy[i - PEAK_SAMPLES] > peak) {
+    if (i >= EARLIEST_PEAK_END && total - energy[i - PEAK_SAMPLES] > peak) {
       peak = total - energy[i - PEAK_SAMPLES];
       end = i;
     }
@@ -56,7 +57,11 @@ function changePoint(signal: Float64Array): number {
 /** Turns the last frames back into sound, with the ring filtered out, to find an attack's sample. */
 export class AttackTimer {
   private readonly spectra = Array.from({ length: FRAMES }, () => emptySpectrum(BINS));
+  private readonly powers = this.spectra.map(() => new Float64Array(FILTER_BANDS));
+  private readonly gains = new Float64Array(FILTER_BANDS);
   private readonly filtered = emptySpectrum(BINS);
+  private readonly signal = new Float64Array((FRAMES + 1) * HOP);
+  private readonly energy = new Float64Array((FRAMES - 1) * HOP + 1);
 
   keep({ re, im }: Spectrum): void {
     const oldest = this.spectra[0];
@@ -68,27 +73,25 @@ export class AttackTimer {
 
   /** In samples from the start of the latest frame. */
   attackOffset(): number {
-    const { spectra, filtered } = this;
-    const rings = this.powersOf(RING_FRAMES);
-    const gains = this.powersOf(ATTACK_FRAMES).map((attack, band) => {
-      const ring = rings[band] + FAINTEST_RING * attack;
-      return attack / (attack + STANDS_OUT * ring) / Math.sqrt(ring);
-    });
-    const signal = new Float64Array((FRAMES + 1) * HOP);
-    spectra.forEach((spectrum, frame) => {
-      scaleBands(spectrum, gains, filtered, FILTER_EDGES);
+    const { spectra, gains, filtered, signal } = this;
+    this.designFilter();
+    signal.fill(0);
+    for (let frame = 0; frame < FRAMES; frame++) {
+      scaleBands(spectra[frame], gains, filtered, FILTER_EDGES);
       restoreFrame(filtered, signal, frame * HOP);
-    });
+    }
     // The first and last hops have only one of their two frames.
-    return changePoint(signal.subarray(HOP, -HOP)) - REACH;
+    return changePoint(signal.subarray(HOP, -HOP), this.energy) - REACH;
   }
 
-  private powersOf(frames: number[]): Float64Array {
-    const [first, second] = frames.map((frame) => {
-      const powers = new Float64Array(FILTER_BANDS);
-      measureBands(this.spectra[frame], powers, FILTER_EDGES);
-      return powers;
-    });
-    return first.map((power, band) => power + second[band]);
+  private designFilter(): void {
+    const { spectra, powers, gains } = this;
+    spectra.forEach((spectrum, frame) => measureBands(spectrum, powers[frame], FILTER_EDGES));
+    const [ringA, ringB, , attackA, attackB] = powers;
+    for (let band = 0; band < FILTER_BANDS; band++) {
+      const attack = attackA[band] + attackB[band];
+      const ring = ringA[band] + ringB[band] + FAINTEST_RING * attack;
+      gains[band] = attack / (attack + STANDS_OUT * ring) / Math.sqrt(ring);
+    }
   }
 }

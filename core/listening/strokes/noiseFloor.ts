@@ -15,7 +15,7 @@ export class NoiseFloor {
   follow(recent: Float64Array, isRinging: boolean): void {
     const { powers } = this;
     const climb = isRinging ? 1 : CLIMB;
-    for (let band = 0; band < BANDS; band++) {
+    for (let band = 0, bands = BANDS; band < bands; band++) {
       const heard = recent[band];
       const floor = powers[band];
       if (floor > MOST_ABOVE * heard) powers[band] = MOST_ABOVE * heard;

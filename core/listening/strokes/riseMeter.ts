@@ -61,7 +61,7 @@ export class RiseMeter {
     let level = 0;
     let noise = 0;
     let clearest = 0;
-    for (let band = 0; band < BANDS; band++) {
+    for (let band = 0, bands = BANDS; band < bands; band++) {
       const power = (powers[band] + previous[band]) / 2;
       const floor = floors[band];
       const cover = ring[band] > mask[band] ? ring[band] : mask[band];

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { DRUMS } from '@/core/music/types';
 import { strokesIn } from '../strokesIn';
-import { readWav } from '../wav';
+import { openWav } from '../wav';
 
 const USAGE = `Usage: listen --drum ${DRUMS.join('|')} WAV...`;
 
@@ -12,7 +12,7 @@ export function run(args: string[]): void {
   const drum = DRUMS.find((name) => name === values.drum?.toLowerCase());
   if (!drum || positionals.length === 0) throw new Error(USAGE);
   for (const file of positionals) {
-    const onsets = strokesIn(readWav(file), { drum, latencyMs: 0, ownSound: null });
+    const onsets = strokesIn(openWav(file), { drum, latencyMs: 0, ownSound: null });
     console.log(JSON.stringify({ file, onsets }));
   }
 }

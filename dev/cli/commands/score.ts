@@ -6,7 +6,7 @@ import { passStart } from '@/core/timeline/timeline';
 import { optionError, readRepOptions, type RepOptions } from '../repOptions';
 import { loadSampleBank } from '../sampleBank';
 import { strokesIn } from '../strokesIn';
-import { readWav } from '../wav';
+import { openWav } from '../wav';
 
 function latencyOption(text: string): number {
   const latencyMs = Number(text);
@@ -35,14 +35,14 @@ function scoreTake(
   path: string,
   latencyMs: number,
 ): RepResult {
-  const take = readWav(path);
+  const take = openWav(path);
   const ownSound = {
     soundtrack: soundtrackOf(timeline, mix, passes),
     bank: loadSampleBank(),
     countInSeconds: timeline.startSeconds,
   };
   const onsets = strokesIn(take, { drum: timeline.part.drum, latencyMs, ownSound });
-  const takeSeconds = take.samples.length / take.sampleRate;
+  const takeSeconds = take.length / take.sampleRate;
   return scoreRep(timeline, onsets, Math.min(takeSeconds, passStart(timeline, passes)));
 }
 
