@@ -222,7 +222,8 @@ service cloud.firestore {
       }
 
       function changesSharing(piece) {
-        return changesOnly(sharingFields())
+        return changesOnly(sharingFields().concat(['withdrawals']))
+          && isCount(piece.get('withdrawals', 0))
           && isText(piece.authorName, 0, 40)
           && (isPrivate(piece) || !piece.deleted)
           && (isPrivate(piece) || isPublic(piece) || isInOwnLine(piece));

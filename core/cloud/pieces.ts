@@ -27,6 +27,8 @@ export interface SharingFields {
   lineId: string | null;
   /** The owner's display name. The server keeps it up to date while the piece is shared. */
   authorName: string;
+  /** How often the owner has taken it from an audience. A device that missed one may not share it. */
+  withdrawals?: number;
 }
 
 /**

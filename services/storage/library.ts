@@ -30,6 +30,8 @@ const entrySchema = z.object({
   triedRevisions: z.array(z.string()),
   /** A change of sharing, or a delete, that the server has yet to confirm. */
   unsentSharing: z.object({ wasShared: z.boolean() }).nullable(),
+  /** The times that this device knows the piece to have been taken from an audience. */
+  withdrawals: z.int().default(0),
 });
 
 export type LibraryEntry = z.infer<typeof entrySchema>;
@@ -81,6 +83,7 @@ export function newEntry(
     serverRevision: null,
     triedRevisions: [],
     unsentSharing: null,
+    withdrawals: 0,
   };
 }
 
@@ -90,8 +93,20 @@ export function withMusic(entry: LibraryEntry, music: Music, revision: string): 
 }
 
 export function withSharing(entry: LibraryEntry, sharing: Sharing): LibraryEntry {
+  const isWithdrawn = withdraws(entry.summary, sharing);
   const wasShared = entry.unsentSharing?.wasShared || entry.summary.visibility !== 'private';
-  return { ...entry, summary: { ...entry.summary, ...sharing }, unsentSharing: { wasShared } };
+  return {
+    ...entry,
+    summary: { ...entry.summary, ...sharing },
+    unsentSharing: { wasShared },
+    withdrawals: entry.withdrawals + Number(isWithdrawn),
+  };
+}
+
+/** Whether a change of sharing takes the piece from its audience. */
+export function withdraws(from: Sharing, to: Sharing): boolean {
+  const isSameAudience = from.visibility === to.visibility && from.lineId === to.lineId;
+  return from.visibility !== 'private' && !isSameAudience;
 }
 
 export function sharingOf({ visibility, lineId, deleted }: Sharing): Sharing {

@@ -27,6 +27,7 @@ const ALWAYS_WRONG = [
     changedAt: [new Date(0)],
     ownerId: ['member'],
     authorName: ['n'.repeat(MAX_NAME_LENGTH + 1)],
+    withdrawals: ['twice'],
     sourcePieceId: [7],
     visibility: ['friends'],
     lineId: ['rivals'],

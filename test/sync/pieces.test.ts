@@ -84,6 +84,32 @@ test('a piece is still shared until the server confirms, and a stale save never 
   expect((await tablet.entry(id)).summary.visibility).toBe('private');
 });
 
+test('a share that is sent again does not undo a Private from another device', async () => {
+  const { phone, tablet, id } = await twoDevicesWithAPiece();
+  await phone.share(id, { visibility: 'public' });
+  await expect(phone.sync({ fault: 'replyLost' })).rejects.toThrow();
+  await tablet.sync();
+  await tablet.share(id, { visibility: 'private' });
+  for (const device of [tablet, phone]) await device.sync();
+  expect((await onServer(id)).visibility).toBe('private');
+  expect((await phone.entry(id)).summary.visibility).toBe('private');
+  expect(phone.messages).toEqual([expect.stringContaining('Another device changed who sees')]);
+
+  await phone.share(id, { visibility: 'public' });
+  await phone.sync();
+  expect((await onServer(id)).visibility).toBe('public');
+});
+
+test("a device's own Private, with its reply lost, does not hold back its next share", async () => {
+  const { phone, id } = await twoDevicesWithAPiece({ visibility: 'public' });
+  await phone.share(id, { visibility: 'private' });
+  await expect(phone.sync({ fault: 'replyLost' })).rejects.toThrow();
+  await phone.share(id, { visibility: 'public' });
+  await phone.sync();
+  expect((await onServer(id)).visibility).toBe('public');
+  expect(phone.messages).toEqual([]);
+});
+
 test('a refused write gives a message, leaves the local copy and holds up nothing', async () => {
   const { phone, id } = await twoDevicesWithAPiece();
   const takenId = await phone.add(titled('Refused'));

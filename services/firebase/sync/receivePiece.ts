@@ -50,7 +50,15 @@ function entryOf(id: string, piece: PieceDoc, music: Music): LibraryEntry {
     serverRevision: piece.revision,
     triedRevisions: [],
     unsentSharing: null,
+    withdrawals: 0,
   };
+}
+
+/** A share that is still to be sent keeps what the player knew when they chose it. */
+function knownWithdrawals(local: LibraryEntry | undefined, { withdrawals = 0 }: PieceDoc): number {
+  if (!local?.unsentSharing) return withdrawals;
+  const isSharing = local.summary.visibility !== 'private';
+  return isSharing ? local.withdrawals : Math.max(local.withdrawals, withdrawals);
 }
 
 async function store(change: Change, id: string, piece: PieceDoc, music?: Music): Promise<void> {
@@ -64,6 +72,7 @@ async function store(change: Change, id: string, piece: PieceDoc, music?: Music)
     serverRevision: piece.revision,
     triedRevisions: entry.revision === piece.revision ? [] : entry.triedRevisions,
     unsentSharing: local?.unsentSharing ?? null,
+    withdrawals: knownWithdrawals(local, piece),
   };
   await putEntry(change, merged, music);
 }

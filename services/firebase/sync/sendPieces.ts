@@ -10,6 +10,8 @@ import {
   putEntry,
   readMusic,
   removeEntry,
+  sharingOf,
+  withdraws,
   withSharing,
 } from '../../storage/library';
 import type { Change } from '../../storage/folder';
@@ -23,7 +25,7 @@ async function writePiece(
   context: SyncContext,
   id: string,
   choose: (current: PieceDoc | undefined) => Partial<PieceDoc> | null,
-): Promise<void> {
+): Promise<PieceDoc | undefined> {
   const reference = doc(context.firestore, collections.pieces, id);
   const write = runTransaction(
     context.firestore,
@@ -39,6 +41,7 @@ async function writePiece(
   );
   const piece = await inTime(write);
   if (piece) await receivePiece(context, id, piece);
+  return piece;
 }
 
 async function sendMusic(context: SyncContext, id: string): Promise<void> {
@@ -64,32 +67,68 @@ async function sendMusic(context: SyncContext, id: string): Promise<void> {
   });
 }
 
-/** Records the server's answer, unless the player has chosen again since. */
-async function settleSharing(
-  change: Change,
+/** Changes the device's piece, unless the player has chosen its sharing again since `sent`. */
+function settleSharing(
+  { folder }: SyncContext,
   { summary: sent }: LibraryEntry,
-  wasAccepted: boolean,
+  settle: (change: Change, entry: LibraryEntry) => Promise<void>,
 ): Promise<void> {
-  const entry = await findEntry(change, sent.id);
-  if (!entry) return;
-  const { visibility, lineId, deleted } = entry.summary;
-  if (visibility !== sent.visibility || lineId !== sent.lineId || deleted !== sent.deleted) return;
-  if (wasAccepted && deleted) await removeEntry(change, entry);
-  else if (wasAccepted) await putEntry(change, { ...entry, unsentSharing: null });
-  else if (visibility !== 'private') await putEntry(change, withSharing(entry, PRIVATE));
+  return folder.change(async (change) => {
+    const entry = await findEntry(change, sent.id);
+    if (!entry) return;
+    const { visibility, lineId, deleted } = entry.summary;
+    if (visibility === sent.visibility && lineId === sent.lineId && deleted === sent.deleted)
+      await settle(change, entry);
+  });
 }
 
-async function sendSharing(context: SyncContext, entry: LibraryEntry): Promise<void> {
-  const { id, title, visibility, lineId, deleted } = entry.summary;
-  if (entry.serverRevision === null && !deleted) return;
+function sharingFields(
+  { summary, withdrawals: known }: LibraryEntry,
+  authorName: string,
+  current?: PieceDoc,
+): Partial<PieceDoc> | null {
+  if (!current || current.deleted) return null;
+  if (summary.deleted) return DELETED_FIELDS;
+  const { visibility, lineId } = summary;
+  const { withdrawals = 0 } = current;
+  if (visibility !== 'private' && withdrawals > known) return null;
+  return {
+    visibility,
+    lineId,
+    authorName,
+    withdrawals: withdrawals + Number(withdraws(current, summary)),
+  };
+}
+
+async function writeSharing(context: SyncContext, sent: LibraryEntry): Promise<void> {
+  const { id, title, visibility, lineId, deleted } = sent.summary;
   const authorName = (await context.folder.read(PROFILE)).saved.displayName;
-  const fields = deleted ? DELETED_FIELDS : { visibility, lineId, authorName };
-  const write = writePiece(context, id, (current) => (current && !current.deleted ? fields : null));
-  const wasAccepted = await isAccepted(context, write);
-  await context.folder.change((change) => settleSharing(change, entry, wasAccepted));
-  if (wasAccepted) return;
-  if (visibility === 'private') notifyRefused(context, `your change to “${title}”`);
-  else context.notify(`The server refused to share “${title}” there, so it is set to Private.`);
+  const piece = await writePiece(context, id, (current) =>
+    sharingFields(sent, authorName, current),
+  );
+  await settleSharing(context, sent, async (change, entry) => {
+    if (deleted) return removeEntry(change, entry);
+    const summary = { ...entry.summary, ...sharingOf(piece ?? entry.summary) };
+    await putEntry(change, {
+      ...entry,
+      summary,
+      unsentSharing: null,
+      withdrawals: piece?.withdrawals ?? 0,
+    });
+    if (summary.visibility !== visibility || summary.lineId !== lineId)
+      context.notify(`Another device changed who sees “${title}”, and its choice stands.`);
+  });
+}
+
+async function sendSharing(context: SyncContext, sent: LibraryEntry): Promise<void> {
+  const { title, visibility, deleted } = sent.summary;
+  if (sent.serverRevision === null && !deleted) return;
+  if (await isAccepted(context, writeSharing(context, sent))) return;
+  if (visibility === 'private') return notifyRefused(context, `your change to “${title}”`);
+  await settleSharing(context, sent, (change, entry) =>
+    putEntry(change, withSharing(entry, PRIVATE)),
+  );
+  context.notify(`The server refused to share “${title}” there, so it is set to Private.`);
 }
 
 export async function sendPieces(context: SyncContext): Promise<void> {
