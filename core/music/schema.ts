@@ -67,7 +67,7 @@ const eventSchema = z.object({
   cue: flag,
 }) satisfies z.ZodType<MusicEvent>;
 
-export function addsUp(measure: Measure): boolean {
+function addsUp(measure: Measure): boolean {
   let end = 0;
   for (const { beat, duration } of measure.events) {
     if (beat !== end) return false;
@@ -76,7 +76,7 @@ export function addsUp(measure: Measure): boolean {
   return end === measureLength(measure);
 }
 
-export const measureSchema = z
+const measureSchema = z
   .object({
     timeSig: z.object({
       num: z.int().min(1).max(MAX_METER_COUNT),

@@ -11,7 +11,3 @@ export function loopTitle(loop: Loop, labels: MeasureLabel[]): string {
 export function dayText(timeMs: number): string {
   return format(timeMs, isThisYear(timeMs) ? 'MMM d' : 'PP');
 }
-
-export function repCountText(count: number): string {
-  return count === 1 ? '1 rep' : `${count.toLocaleString('en-US')} reps`;
-}

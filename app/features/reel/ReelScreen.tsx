@@ -13,7 +13,8 @@ import { closeReel, isUnsaved, useReel } from '@/store/reel';
 import { ComposingView, FailedView } from './components/ComposingView';
 import { FilmingView } from './components/FilmingView';
 import { ReviewView } from './components/ReviewView';
-import { useDiscardGuard } from './hooks/useDiscardGuard';
+import { useLeaveGuard } from '@/app/navigation/useLeaveGuard';
+import { DISCARD_REEL } from './discardQuestion';
 
 export function ReelScreen({ route, navigation }: ScreenProps<'Reel'>): ReactElement {
   const { pieceId, setup, mix } = route.params;
@@ -26,7 +27,7 @@ export function ReelScreen({ route, navigation }: ScreenProps<'Reel'>): ReactEle
   const stage = useReel((reel) => reel.stage);
 
   useKeepAwake(`reel ${stage.name}`, { suppressDeactivateWarnings: true });
-  useDiscardGuard(isUnsaved(stage));
+  useLeaveGuard(isUnsaved(stage), DISCARD_REEL);
   useEffect(() => closeReel, []);
 
   function view(): ReactElement {

@@ -11,7 +11,7 @@ import { useSession } from '@/store/session';
 import { space } from '@/theme';
 import { useDraft } from '../hooks/useDraft';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
-import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useLeaveGuard } from '@/app/navigation/useLeaveGuard';
 import { useSaving } from '../hooks/useSaving';
 import { Keypad } from './Keypad';
 import { MeasurePanel } from './MeasurePanel';

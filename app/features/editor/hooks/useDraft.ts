@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { type Change, commit, type Draft, openDraft } from '@/core/music/edits/draft';
 import type { Music } from '@/core/music/types';
+import { plural } from '@/core/plural';
 import { ask, showError } from '@/store/messages';
 
 type Edit<Args extends unknown[]> = (draft: Draft, ...args: Args) => Change;
@@ -30,7 +31,7 @@ export function closingOnEdit({ onClose, ...editing }: EditingSheet): Editing {
 
 function confirmDropping(count: number): Promise<boolean> {
   return ask({
-    title: count === 1 ? 'Remove 1 note?' : `Remove ${count.toLocaleString()} notes?`,
+    title: `Remove ${plural(count, 'note')}?`,
     message: 'This change takes out music that is written. Undo brings it back.',
     confirmLabel: 'Remove',
   });

@@ -6,8 +6,9 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { highlights } from '@/core/progress/history';
 import type { Rep } from '@/core/progress/rep';
+import { plural } from '@/core/plural';
 import { space } from '@/theme';
-import { dayText, repCountText } from '../words';
+import { dayText } from '../words';
 import { MARK_RADIUS, RepMark } from './RepMark';
 import { RepPlot } from './RepPlot';
 
@@ -40,7 +41,7 @@ export function RepPlots({ reps }: { reps: Rep[] }): ReactElement {
         <LegendEntry clean={false} label="Not clean" />
       </View>
       <Text variant="bodySmall" tone="textMuted" centered>
-        {repCountText(inScope.length)} since {dayText(inScope[0].playedAt)}.
+        {plural(inScope.length, 'rep')} since {dayText(inScope[0].playedAt)}.
         {inScope.length > plotted.length && ' Each mark is the best of its stretch.'}
       </Text>
     </Card>

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Rep } from '@/core/progress/rep';
+import { plural } from '@/core/plural';
 import { radius, space, usePalette } from '@/theme';
-import { repCountText } from '../words';
 
 interface Props {
   title: string;
@@ -24,7 +24,7 @@ export function Summary({ title, seatName, reps, best }: Props): ReactElement {
             {title}
           </Text>
           <Text tone="textMuted">{seatName}</Text>
-          <Text tone="textMuted">{repCountText(reps.length)}</Text>
+          <Text tone="textMuted">{plural(reps.length, 'rep')}</Text>
         </View>
         {best !== null && (
           <View

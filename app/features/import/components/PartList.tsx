@@ -4,6 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import type { PartChoice } from '@/core/music/types';
 import type { ReadScore } from '@/core/musicxml/types';
+import { plural } from '@/core/plural';
 import { PartCard } from './PartCard';
 
 interface Props {
@@ -45,7 +46,7 @@ export function PartList({ score, choices, onChange }: Props): ReactElement {
       {!showsAll && others.length > 0 && (
         <Card flush>
           <Row
-            title={`${others.length} other ${others.length === 1 ? 'part is' : 'parts are'} left out`}
+            title={`${plural(others.length, 'other part is', 'other parts are')} left out`}
             subtitle={[...new Set(others.map((i) => score.parts[i].name))].join(', ')}
             onPress={() => setShowsAll(true)}
           />

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { PartChoice, SoundMeaning } from '@/core/music/types';
 import { soundMeanings } from '@/core/musicxml/kit/meanings';
 import type { Sound } from '@/core/musicxml/types';
+import { plural } from '@/core/plural';
 import { meaningText, soundText } from '../soundWords';
 import { MeaningFields } from './MeaningFields';
 import { type MappedPart, PartPreview } from './PartPreview';
@@ -39,7 +40,7 @@ export function SoundKey({ onChange, ...mapped }: Props): ReactElement {
       {guessed.length > 0 ? (
         <Notice
           kind="caution"
-          message={`Tapoff guessed what ${guessed.length === 1 ? '1 kind of note means' : `${guessed.length} kinds of note mean`}.`}
+          message={`Tapoff guessed what ${plural(guessed.length, 'kind of note means', 'kinds of note mean')}.`}
           action={{ label: 'Check', onPress: open }}
         />
       ) : (

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { useLeaveGuard } from '@/app/features/editor/hooks/useLeaveGuard';
+import { useLeaveGuard } from '@/app/navigation/useLeaveGuard';
 import { useStack } from '@/app/navigation/routes';
 import { titleSchema } from '@/core/music/schema';
 import type { Music, PartChoice, Piece } from '@/core/music/types';

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { closeReel } from '@/store/reel';
-import { askToDiscard } from '../hooks/useDiscardGuard';
+import { ask } from '@/store/messages';
+import { DISCARD_REEL } from '../discardQuestion';
 
 async function discard(): Promise<void> {
-  if (await askToDiscard()) closeReel();
+  if (await ask(DISCARD_REEL)) closeReel();
 }
 
 export function DiscardButton(): ReactElement {

@@ -5,6 +5,7 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { measureLabels } from '@/core/music/measureLabels';
 import { loopPage } from '@/core/practice/loopPage';
+import { plural } from '@/core/plural';
 import { loopName } from '@/core/timeline/loop';
 import type { ScoredRep } from '@/store/practiceSet';
 import { COLUMN_WIDTH, space } from '@/theme';
@@ -33,7 +34,7 @@ export function Report({ rep, widthPx, notices }: Props): ReactElement {
     [timeline, widthPx, spacePx],
   );
   const columnPx = Math.min(COLUMN_WIDTH, widthPx + 2 * (PAGE_MARGIN - space.md));
-  const passes = `${result.passes} ${result.passes > 1 ? 'passes' : 'pass'}`;
+  const passes = plural(result.passes, 'pass', 'passes');
   const hasFreeStrokes = timeline.strokes.some(({ free }) => free);
 
   const figures = (
