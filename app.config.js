@@ -1,14 +1,60 @@
+const { description, version } = require('./package.json');
+
 const MICROPHONE_REASON =
   'Tapoff listens to your drum to score the timing of each stroke, and to give your reels sound.';
 const CAMERA_REASON = 'Tapoff uses the camera to film your rep for a reel.';
 const GALLERY_REASON = 'Tapoff adds the reels that you save to your photos.';
 
-/** Libraries ask for these by default. Tapoff only adds to the gallery, and never reads it. */
+/** Expo's template and the libraries ask for these, for features that Tapoff doesn't use. */
 const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
 ];
 
+/** What an account holds, in Apple's terms. The location is the state that a player picks. */
+const ACCOUNT_DATA = [
+  'CoarseLocation',
+  'EmailAddress',
+  'Name',
+  'OtherUserContent',
+  'ProductInteraction',
+  'UserID',
+];
+
+/** Apple doesn't read the manifests of statically linked libraries, so the app repeats them. */
+const API_REASONS = {
+  DiskSpace: ['85F4.1', 'E174.1'],
+  FileTimestamp: ['0A2A.1', '3B52.1', 'C617.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['CA92.1'],
+};
+
+const PRIVACY_MANIFEST = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: ACCOUNT_DATA.map((type) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  })),
+  NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  })),
+};
+
+const SPLASH = {
+  image: './assets/images/splash.png',
+  imageWidth: 160,
+  backgroundColor: '#F4F6FA',
+  dark: { image: './assets/images/splash-dark.png', backgroundColor: '#0B101C' },
+};
+
+const BASE_PATH = process.env.WEB_BASE_PATH?.replace(/^\/|\/$/g, '');
 const AUTH_DOMAIN = process.env.EXPO_PUBLIC_FIREBASE_AUTH_DOMAIN;
 const GOOGLE_IOS_CLIENT_ID = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
 
@@ -37,22 +83,38 @@ module.exports = {
   name: 'Tapoff',
   slug: 'tapoff',
   scheme: 'tapoff',
-  version: require('./package.json').version,
+  description,
+  version,
+  icon: './assets/images/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: 'app.tapoff',
     supportsTablet: true,
     usesAppleSignIn: true,
+    icon: {
+      light: './assets/images/icon.png',
+      dark: './assets/images/icon-dark.png',
+      tinted: './assets/images/icon-tinted.png',
+    },
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: PRIVACY_MANIFEST,
     ...SIGN_IN_LINKS?.ios,
   },
   android: {
     package: 'app.tapoff',
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-foreground.png',
+      backgroundImage: './assets/images/adaptive-background.png',
+      monochromeImage: './assets/images/adaptive-monochrome.png',
+    },
     blockedPermissions: UNUSED_PERMISSIONS,
     ...SIGN_IN_LINKS?.android,
   },
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
+  experiments: { baseUrl: BASE_PATH && `/${BASE_PATH}` },
   plugins: [
+    ['expo-splash-screen', SPLASH],
     'expo-apple-authentication',
     ['expo-secure-store', { faceIDPermission: false }],
     ...(GOOGLE_SIGN_IN ? [GOOGLE_SIGN_IN] : []),
@@ -66,7 +128,12 @@ module.exports = {
     ],
     [
       'expo-media-library',
-      { savePhotosPermission: GALLERY_REASON, photosPermission: false, granularPermissions: [] },
+      {
+        savePhotosPermission: GALLERY_REASON,
+        // Never asked for, but the App Store wants a text wherever the Photos framework is linked.
+        photosPermission: GALLERY_REASON,
+        granularPermissions: [],
+      },
     ],
     ['expo-audio', { microphonePermission: MICROPHONE_REASON, enableBackgroundPlayback: false }],
     [
