@@ -15,6 +15,7 @@ export default defineConfig({
     ...PHONE,
     baseURL: TEST_SITE_URL,
     actionTimeout: 20_000,
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: chromiumLaunchOptions(),
   },
