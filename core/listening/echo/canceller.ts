@@ -28,7 +28,6 @@ export class EchoCanceller {
   private readonly leftPowers = new Float64Array(BANDS);
   private frames = 0;
   private driftPerFrame = 0;
-  private hasSlipped = false;
 
   /** `origin` is the sample at which rep time zero is heard. It follows the clocks as they drift. */
   constructor(
@@ -45,21 +44,22 @@ export class EchoCanceller {
     this.origin += this.driftPerFrame;
     const sounds = reference.takeSoundsDue((frameAt + FRAME - this.origin) / RATE);
     if (sounds.length > 0) {
-      this.followLateness(path.takeLateness());
+      this.followLateness();
       for (const sound of sounds) reference.mix(sound, this.origin);
     }
     analyzeFrame(reference.frameAt(frameAt), played);
     path.cancel(heard, played);
     measureBands(heard, leftPowers);
     const usualBlame = restSeconds > QUIET_AFTER_SECONDS ? BLAME.quiet : BLAME.playing;
-    leftovers.follow(path, leftPowers, this.hasSlipped ? BLAME.slipped : usualBlame);
+    const hasSlipped = Math.abs(path.lateness) > SLIP_SAMPLES;
+    leftovers.follow(path, leftPowers, hasSlipped ? BLAME.slipped : usualBlame);
     return leftovers.mask;
   }
 
   /** Lateness that keeps coming is the clocks' drift, which carries the origin on between sounds. */
-  private followLateness(lateness: number): void {
-    const step = LATENESS_STEP * lateness;
-    this.hasSlipped = Math.abs(lateness) > SLIP_SAMPLES;
+  private followLateness(): void {
+    const step = LATENESS_STEP * this.path.lateness;
+    this.path.forgetLateness();
     this.origin += step;
     this.driftPerFrame += step / clamp(this.frames, LEAST_DRIFT_FRAMES, MOST_DRIFT_FRAMES);
   }

@@ -44,11 +44,13 @@ export class EchoPath {
     this.subtractAndLearn(heard, played, this.predict(heard, played));
   }
 
-  /** How many samples later than expected the echo has come since the last call. */
-  takeLateness(): number {
-    const lateness = this.lateSum / (this.lateWeight + LASTING_CAUTION);
+  /** How many samples later than expected the echo has been coming. */
+  get lateness(): number {
+    return this.lateSum / (this.lateWeight + LASTING_CAUTION);
+  }
+
+  forgetLateness(): void {
     this.lateSum = this.lateWeight = 0;
-    return lateness;
   }
 
   /** Fitting a gain and a delay to each frame follows a limiter, the volume keys and drift. */
