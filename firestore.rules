@@ -155,7 +155,7 @@ service cloud.firestore {
         allow create, update: if isLivingUser(userId)
           && writesOnly(['bytes'])
           && request.resource.data.bytes is bytes
-          && request.resource.data.bytes.size() <= 900000;
+          && request.resource.data.bytes.size() <= 100000;
       }
     }
 

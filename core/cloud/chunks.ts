@@ -3,8 +3,8 @@ import { musicSchema } from '../music/schema';
 import type { Music } from '../music/types';
 import type { CloudDoc } from './format';
 
-/** A document holds 1 MiB. */
-export const CHUNK_BYTES = 900_000;
+/** On phones, Firestore passes each byte that it reads as an argument. Hermes has room for 128K. */
+export const CHUNK_BYTES = 100_000;
 
 /** A slice of one revision's packed music. `Bytes` is the SDK's type for them. */
 export interface ChunkDoc<Bytes> extends CloudDoc {

@@ -14,16 +14,17 @@ describe('packed music', () => {
     expect(unpackMusic(chunks)).toEqual(MUSIC);
   });
 
-  test('is split when it would not fit a document, and is refused with a chunk missing', () => {
+  test('is split into chunks that a phone can decode, and is refused with a chunk missing', () => {
     const noise = (seed) => createHash('sha512').update(seed).digest('base64');
     const measure = (_, bar) =>
       measureOf(
         Array.from({ length: 16 }, (_, note) => [1 / 4, { text: noise(`${bar} ${note}`) }]),
       );
-    const music = musicOf({ snare: Array.from({ length: 900 }, measure) });
+    const music = musicOf({ snare: Array.from({ length: 100 }, measure) });
     const chunks = packMusic(music);
 
     expect(chunks.map(({ length }) => length <= CHUNK_BYTES)).toEqual([true, true]);
+    expect(String.fromCharCode.apply(null, chunks[0])).toHaveLength(CHUNK_BYTES);
     expect(JSON.stringify(unpackMusic(chunks))).toBe(JSON.stringify(music));
     expect(() => unpackMusic(chunks.slice(1))).toThrow();
   });
