@@ -146,4 +146,14 @@ describe('a long read', () => {
     setTimeout(() => controller.abort());
     await expect(read(LONG, 'long.xml', { signal: controller.signal })).rejects.toThrow('canceled');
   });
+
+  test('can be canceled while it unpacks, with the setImmediate of a phone', async () => {
+    const archive = await zip({ 'long.xml': `${LONG}<!-- ${[...Array(100_000).keys()]} -->` });
+    jest.spyOn(global, 'setImmediate').mockImplementation((job) => queueMicrotask(job));
+    const [controller, shares] = [new AbortController(), new Set()];
+    const options = { signal: controller.signal, onProgress: (share) => shares.add(share) };
+    setTimeout(() => controller.abort());
+    await expect(read(archive, 'long.mxl', options)).rejects.toThrow('canceled');
+    expect(shares.size).toBe(1);
+  });
 });

@@ -55,12 +55,14 @@ function inflate(entry: JSZip.JSZipObject, pace: Pace): Promise<Uint8Array> {
     const stream = entry.internalStream('uint8array');
     let byteCount = 0;
     stream.on('data', async (chunk, { percent }) => {
+      // JSZip yields with setImmediate, which on phones lets nothing else run.
+      stream.pause();
       try {
         byteCount += chunk.length;
         checkFileSize(byteCount);
         await pace(percent / 100);
+        stream.resume();
       } catch (error) {
-        stream.pause();
         reject(error);
       }
     });
