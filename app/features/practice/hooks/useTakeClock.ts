@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { type SharedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import type { Take } from '@/services/audio/take';
 
@@ -20,19 +20,18 @@ export function useTakeClock(take: Take): SharedValue<number> {
   return seconds;
 }
 
-/** Something that changes now and then during a take. It renders only when it does. */
-export function useTakeValue<Value>(take: Take, valueAt: (repSeconds: number) => Value): Value {
-  const [value, setValue] = useState(() => valueAt(take.playedSeconds()));
-  const check = useEffectEvent(() => {
-    const next = valueAt(take.playedSeconds());
-    if (next !== value) setValue(next);
+function onEachFrame(listener: () => void): () => void {
+  let frame = requestAnimationFrame(function tick() {
+    frame = requestAnimationFrame(tick);
+    listener();
   });
-  useEffect(() => {
-    let frame = requestAnimationFrame(function tick() {
-      check();
-      frame = requestAnimationFrame(tick);
-    });
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return value;
+  return () => cancelAnimationFrame(frame);
+}
+
+/** Something that changes now and then during a take. It renders only when it does. */
+export function useTakeValue<Value extends number | string>(
+  take: Take,
+  valueAt: (repSeconds: number) => Value,
+): Value {
+  return useSyncExternalStore(onEachFrame, () => valueAt(take.playedSeconds()));
 }
