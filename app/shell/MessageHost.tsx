@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { answer, useMessages } from '@/store/messages';
 import { COLUMN_WIDTH, HEADER_HEIGHT } from '@/theme';
+import { QuestionDialog } from './QuestionDialog';
 import { Toast } from './Toast';
 
 /** Shows what `showMessage` and `ask` were given, over any screen. */
@@ -20,21 +18,7 @@ export function MessageHost(): ReactElement {
           <Toast key={message} message={message} />
         ))}
       </View>
-      {question && (
-        <Sheet title={question.title} onClose={() => answer(false)}>
-          <Text>{question.message}</Text>
-          <Button
-            kind={question.destructive ? 'danger' : 'primary'}
-            label={question.confirmLabel}
-            onPress={() => answer(true)}
-          />
-          <Button
-            kind="secondary"
-            label={question.cancelLabel ?? 'Cancel'}
-            onPress={() => answer(false)}
-          />
-        </Sheet>
-      )}
+      {question && <QuestionDialog question={question} onAnswer={answer} />}
     </>
   );
 }
