@@ -38,7 +38,10 @@ export function Navigation(): ReactElement {
       theme={{ ...DefaultTheme, dark, colors }}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      {/* From iOS 26 a swipe anywhere goes back, which would take a slider's drag or end a rep. */}
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Book" component={BookScreen} />
         <Stack.Screen name="Practice" component={PracticeScreen} />

@@ -25,7 +25,8 @@ export function Select<Value extends string>({
     <Field label={label} error={error}>
       <View style={[styles.frame, { borderColor: error ? palette.bad : palette.outline }]}>
         <Picker
-          aria-label={label}
+          // On phones the picker drops aria-label.
+          accessibilityLabel={label}
           selectedValue={value}
           onValueChange={(chosen) => onChange(chosen)}
           dropdownIconColor={palette.text}

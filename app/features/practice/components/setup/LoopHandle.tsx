@@ -54,7 +54,8 @@ export function LoopHandle(props: Props): ReactElement {
         {...keys}
         accessible
         tabIndex={0}
-        role="slider"
+        // On iOS, role="slider" gives VoiceOver nothing to adjust.
+        accessibilityRole="adjustable"
         aria-label={name}
         aria-valuemin={min}
         aria-valuemax={max}
