@@ -36,7 +36,7 @@ export async function setUpProfile(
 }
 
 /** Makes an account through the real screens, waits for Home, and returns its email. */
-export async function signUp(page: Page, profile = {}): Promise<void> {
+export async function signUp(page: Page, profile = {}): Promise<string> {
   const email = newEmail();
   await page.goto('/');
   await signIn(page, email);
