@@ -54,6 +54,8 @@ function openDevice(events: DeviceEvents): AudioDevice {
     prepare: (wantsMicrophone) => inTurn('context', () => prepare(wantsMicrophone)),
     close() {
       closing.abort();
+      // The type outlasts the context, and a reel would play back as if in a call.
+      if (audioSession) audioSession.type = 'auto';
       return context.close();
     },
   };
