@@ -15,6 +15,9 @@ export const font = {
   display: 'Archivo-ExtraBold',
 } as const;
 
+/** How far large text may enlarge a label that has to stay on one line. Other text has no limit. */
+export const ONE_LINE_TEXT_SCALE = 1.35;
+
 export const TOUCH_TARGET = 44;
 
 export const HEADER_HEIGHT = 56;

@@ -31,6 +31,8 @@ export function Tabs(): ReactElement {
         headerShown: false,
         tabBarInactiveTintColor: palette.textMuted,
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+        // As in the platforms' own bars. On iOS, a long press shows a label large.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: {
           fontFamily: font.strong,
           fontWeight: '400',

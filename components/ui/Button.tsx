@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
-import { radius, usePalette } from '@/theme';
+import { ONE_LINE_TEXT_SCALE, radius, usePalette } from '@/theme';
 import { Icon, type IconName } from './Icon';
 
 const MODES = {
@@ -39,6 +39,7 @@ export function Button({
       disabled={disabled || busy}
       textColor={kind === 'danger' ? palette.bad : undefined}
       icon={shownIcon && (({ color }) => <Icon name={shownIcon} color={color} size={20} />)}
+      maxFontSizeMultiplier={ONE_LINE_TEXT_SCALE}
       style={[styles.button, style]}
       contentStyle={styles.content}
     >

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HEADER_HEIGHT, space } from '@/theme';
+import { HEADER_HEIGHT, ONE_LINE_TEXT_SCALE, space } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -19,6 +19,7 @@ export function Header({ title, onBack, actions }: HeaderProps): ReactElement {
         role="heading"
         variant={onBack ? 'headlineSmall' : 'headlineMedium'}
         numberOfLines={1}
+        maxFontSizeMultiplier={ONE_LINE_TEXT_SCALE}
         style={[styles.title, !onBack && styles.tabTitle]}
       >
         {title}

@@ -26,9 +26,7 @@ export function Row({ title, subtitle, icon, onPress, detail, action }: Props): 
         </View>
       )}
       <View style={styles.words}>
-        <Text variant="titleMedium" numberOfLines={2}>
-          {title}
-        </Text>
+        <Text variant="titleMedium">{title}</Text>
         {subtitle !== undefined && (
           <Text variant="bodyMedium" tone="textMuted">
             {subtitle}

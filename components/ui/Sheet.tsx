@@ -41,7 +41,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
           style={[styles.sheet, { backgroundColor: palette.surface, paddingBottom: insets.bottom }]}
         >
           <View style={styles.heading}>
-            <Text role="heading" variant="headlineSmall" numberOfLines={2} style={styles.title}>
+            <Text role="heading" variant="headlineSmall" numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     boxShadow: shadow.high,
   },
   heading: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   content: { gap: space.md, padding: space.md, paddingTop: 0 },
 });

@@ -45,6 +45,7 @@ export function WelcomeLayout({ onBack, children }: Props): ReactElement {
                 role="heading"
                 variant="headlineLarge"
                 tone="onBanner"
+                allowFontScaling={false}
                 style={isTall && styles.largeName}
               >
                 Tapoff

@@ -18,8 +18,8 @@ export function Banner(): ReactElement {
     <LinearGradient colors={palette.banner} style={styles.banner}>
       <View style={styles.column}>
         <View style={styles.words}>
-          <Text role="heading" variant="headlineMedium" tone="onBanner" numberOfLines={2}>
-            {name ? `Sticks out, ${name}` : 'Sticks out'}
+          <Text role="heading" variant="headlineMedium" tone="onBanner" maxFontSizeMultiplier={1.2}>
+            {name ? `Sticks out, ${name.split(' ')[0]}` : 'Sticks out'}
           </Text>
           <Meter
             label={`Progress to level ${level + 1}`}

@@ -4,6 +4,7 @@ import { labelText, measureLabels } from '@/core/music/measureLabels';
 import { lastIndexAtOrBefore } from '@/core/sorted';
 import { passesDone, passStart } from '@/core/timeline/timeline';
 import type { RunningSet } from '@/store/practiceSet';
+import { ONE_LINE_TEXT_SCALE } from '@/theme';
 import { useTakeValue } from '../../hooks/useTakeClock';
 
 /** Which pass and measure are being played. */
@@ -21,7 +22,7 @@ export function Whereabouts({
     return `Pass ${pass + 1}${passes ? ` of ${passes}` : ''} · Measure ${measure}`;
   });
   return (
-    <Text variant="titleLarge" numberOfLines={1}>
+    <Text variant="titleLarge" numberOfLines={1} maxFontSizeMultiplier={ONE_LINE_TEXT_SCALE}>
       {words}
     </Text>
   );

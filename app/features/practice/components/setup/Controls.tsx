@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePracticeOptions } from '@/store/practiceOptions';
 import { useRun } from '@/store/practiceRun';
-import { radius, space, usePalette } from '@/theme';
+import { ONE_LINE_TEXT_SCALE, radius, space, usePalette } from '@/theme';
 import type { Practice } from '../../hooks/usePractice';
 import { OptionsSheet } from './OptionsSheet';
 import { BACKING_NAMES } from './SoundOptions';
@@ -35,10 +35,19 @@ export function Controls({ practice }: { practice: Practice }): ReactElement {
           style={[styles.options, { backgroundColor: palette.well }]}
         >
           <View style={styles.fill}>
-            <Text variant="labelMedium" numberOfLines={1}>
+            <Text
+              variant="labelMedium"
+              numberOfLines={1}
+              maxFontSizeMultiplier={ONE_LINE_TEXT_SCALE}
+            >
               {BACKING_NAMES[mix.backing]}
             </Text>
-            <Text variant="bodySmall" tone="textMuted" numberOfLines={1}>
+            <Text
+              variant="bodySmall"
+              tone="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={ONE_LINE_TEXT_SCALE}
+            >
               {modeNames[mode]}
             </Text>
           </View>

@@ -7,7 +7,7 @@ import type { MeasureLabel } from '@/core/music/measureLabels';
 import type { Part } from '@/core/music/types';
 import { sectionsOf } from '@/core/practice/sections';
 import { isWholePiece, loopName, wholePiece } from '@/core/timeline/loop';
-import { radius, space, usePalette } from '@/theme';
+import { ONE_LINE_TEXT_SCALE, radius, space, usePalette } from '@/theme';
 import type { LoopPicker } from '../../hooks/useLoopPicker';
 import { LoopSlider } from './LoopSlider';
 
@@ -29,7 +29,12 @@ export function LoopControls({ part, labels, picker }: Props): ReactElement {
   const isWhole = isWholePiece(loop, labels.length);
   return (
     <View>
-      <Text variant="titleSmall" numberOfLines={1} aria-live="polite">
+      <Text
+        variant="titleSmall"
+        numberOfLines={1}
+        maxFontSizeMultiplier={ONE_LINE_TEXT_SCALE}
+        aria-live="polite"
+      >
         {isWhole ? 'Whole piece' : `Looping ${loopName(labels, loop)}`}
         <Text variant="bodyMedium" tone="textMuted">
           {hintFor(isWhole, picker.awaitsSecondTap)}
