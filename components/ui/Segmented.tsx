@@ -9,7 +9,7 @@ export interface Choice<Value> {
   label: string;
 }
 
-interface Props<Value> {
+export interface SegmentedProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   choices: readonly Choice<Value>[];
@@ -18,7 +18,12 @@ interface Props<Value> {
 }
 
 /** One choice of a few. Paper's own is under 44 points high and cuts long labels; this one wraps. */
-export function Segmented<Value>({ label, choices, value, onChange }: Props<Value>): ReactElement {
+export function Segmented<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+}: SegmentedProps<Value>): ReactElement {
   const palette = usePalette();
   return (
     <View

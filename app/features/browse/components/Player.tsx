@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { Segmented } from '@/components/ui/Segmented';
+import { SegmentedStrip } from '@/components/ui/SegmentedStrip';
 import { Text } from '@/components/ui/Text';
 import { measureLabels } from '@/core/music/measureLabels';
 import { plural } from '@/core/plural';
@@ -36,16 +36,12 @@ export function Player({ piece: { music, authorName } }: { piece: SharedPiece })
           />
         </View>
         {music.parts.length > 1 && (
-          <ScrollView horizontal contentContainerStyle={styles.grow}>
-            <View style={styles.grow}>
-              <Segmented
-                label="Part"
-                choices={music.parts.map(({ id, name }) => ({ value: id, label: name }))}
-                value={part.id}
-                onChange={setPartId}
-              />
-            </View>
-          </ScrollView>
+          <SegmentedStrip
+            label="Part"
+            choices={music.parts.map(({ id, name }) => ({ value: id, label: name }))}
+            value={part.id}
+            onChange={setPartId}
+          />
         )}
       </View>
       <Paper>
@@ -69,5 +65,4 @@ const styles = StyleSheet.create({
   controls: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
   about: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
-  grow: { flexGrow: 1 },
 });

@@ -21,7 +21,7 @@ interface Props {
 const SIZES = {
   small: { variant: 'labelSmall', flexBasis: TOUCH_TARGET, flexGrow: 1 },
   figure: { variant: 'labelLarge', flexBasis: TOUCH_TARGET, flexGrow: 1 },
-  wide: { variant: 'labelMedium', flexBasis: 2 * TOUCH_TARGET, flexGrow: 1 },
+  wide: { variant: 'labelMedium', flexBasis: '30%', flexGrow: 1 },
   hand: { variant: 'headlineMedium', flexBasis: 1.5 * TOUCH_TARGET, flexGrow: 2 },
 } as const;
 

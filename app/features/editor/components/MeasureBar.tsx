@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { select } from '@/core/music/edits/draft';
 import { addMeasure } from '@/core/music/edits/measures';
@@ -10,9 +9,6 @@ import { labelText, measureLabels } from '@/core/music/measureLabels';
 import { space } from '@/theme';
 import type { Editing } from '../hooks/useDraft';
 import { MeasureOptions } from './MeasureOptions';
-
-/** A longer piece also gets a slider. */
-const MEASURES_TO_STEP_THROUGH = 8;
 
 /** Moves between measures, and adds and removes them. */
 export function MeasureBar(editing: Editing): ReactElement {
@@ -35,8 +31,8 @@ export function MeasureBar(editing: Editing): ReactElement {
           <Text role="heading" variant="titleMedium" centered>
             {title}
           </Text>
-          <Text variant="bodySmall" tone="textMuted" centered numberOfLines={2}>
-            {`${name} · ${index + 1} of ${measures.length}`}
+          <Text variant="bodySmall" tone="textMuted" centered numberOfLines={1}>
+            {`${index + 1} of ${measures.length} · ${name}`}
           </Text>
         </View>
         <IconButton
@@ -58,15 +54,6 @@ export function MeasureBar(editing: Editing): ReactElement {
           onPress={() => setShowsOptions(true)}
         />
       </View>
-      {measures.length > MEASURES_TO_STEP_THROUGH && (
-        <Slider
-          minimumValue={1}
-          maximumValue={measures.length}
-          step={1}
-          value={index + 1}
-          onValueChange={(place) => goTo(place - 1)}
-        />
-      )}
       {showsOptions && (
         <MeasureOptions {...editing} title={title} onClose={() => setShowsOptions(false)} />
       )}

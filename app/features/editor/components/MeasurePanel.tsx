@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PartExcerpt } from '@/components/notation/PartExcerpt';
-import { Segmented } from '@/components/ui/Segmented';
+import { Field } from '@/components/ui/Field';
+import { SegmentedStrip } from '@/components/ui/SegmentedStrip';
+import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { select } from '@/core/music/edits/draft';
 import { partAt } from '@/core/music/edits/slots';
@@ -12,16 +14,19 @@ import { SlotGrid } from './SlotGrid';
 
 /** Room for a staff with its usual marks, so that the grid holds still as they are written. */
 const STAFF_HEIGHT = 124;
+/** A longer piece also gets a slider. */
+const MEASURES_TO_STEP_THROUGH = 8;
 
 export function MeasurePanel(editing: Editing): ReactElement {
   const { draft, setDraft } = editing;
   const palette = usePalette();
   const { parts } = draft.music;
   const { partIndex, measureIndex } = draft.cursor;
+  const measureCount = partAt(draft).measures.length;
   return (
     <View style={[styles.panel, { backgroundColor: palette.paper }]}>
       {parts.length > 1 && (
-        <Segmented
+        <SegmentedStrip
           label="Part to edit"
           choices={parts.map(({ name }, value) => ({ value, label: name }))}
           value={partIndex}
@@ -36,6 +41,19 @@ export function MeasurePanel(editing: Editing): ReactElement {
       <Text variant="bodySmall" tone="textMuted" centered style={styles.hint}>
         Pick a note value and tap out the sticking. Fill repeats it.
       </Text>
+      {measureCount > MEASURES_TO_STEP_THROUGH && (
+        <View style={styles.jump}>
+          <Field label="Go to measure">
+            <Slider
+              minimumValue={0}
+              maximumValue={measureCount - 1}
+              step={1}
+              value={measureIndex}
+              onValueChange={(chosen) => setDraft(select(draft, { measureIndex: chosen }))}
+            />
+          </Field>
+        </View>
+      )}
     </View>
   );
 }
@@ -43,5 +61,6 @@ export function MeasurePanel(editing: Editing): ReactElement {
 const styles = StyleSheet.create({
   panel: { gap: space.xs, padding: space.sm },
   staff: { minHeight: STAFF_HEIGHT, justifyContent: 'center' },
+  jump: { paddingHorizontal: space.sm },
   hint: { padding: space.xs },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { type Choice, Segmented } from '@/components/ui/Segmented';
+import { StyleSheet, View } from 'react-native';
+import type { Choice } from '@/components/ui/Segmented';
+import { SegmentedStrip } from '@/components/ui/SegmentedStrip';
 import { allDrums, DRUM_NAMES } from '@/core/music/kit';
 import type { Part } from '@/core/music/types';
 import { space } from '@/theme';
@@ -18,47 +19,31 @@ function partChoices(parts: Part[]): Choice<string>[] {
   });
 }
 
-/** A long row scrolls sideways, so that it never takes a second line from the music. */
-function OneRow({ children }: { children: ReactElement }): ReactElement {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.grow}
-    >
-      <View style={styles.grow}>{children}</View>
-    </ScrollView>
-  );
-}
-
 export function SeatPicker({ practice }: { practice: Practice }): ReactElement {
   const { piece, part, setup, change } = practice;
   const bassDrums = part.drum === 'bass' ? allDrums(part) : [];
   return (
     <View style={styles.picker}>
-      <OneRow>
-        <Segmented
-          label="Drum"
-          choices={partChoices(piece.parts)}
-          value={part.id}
-          onChange={(partId) => change({ partId })}
-        />
-      </OneRow>
+      <SegmentedStrip
+        label="Drum"
+        choices={partChoices(piece.parts)}
+        value={part.id}
+        onChange={(partId) => change({ partId })}
+      />
+
       {bassDrums.length > 1 && (
-        <OneRow>
-          <Segmented
-            label="Your bass drum"
-            choices={[
-              { value: null, label: 'All' },
-              ...bassDrums.map((value) => ({ value, label: String(value) })),
-            ]}
-            value={setup.bassDrum}
-            onChange={(bassDrum) => change({ bassDrum })}
-          />
-        </OneRow>
+        <SegmentedStrip
+          label="Your bass drum"
+          choices={[
+            { value: null, label: 'All' },
+            ...bassDrums.map((value) => ({ value, label: String(value) })),
+          ]}
+          value={setup.bassDrum}
+          onChange={(bassDrum) => change({ bassDrum })}
+        />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ picker: { gap: space.xs }, grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({ picker: { gap: space.xs } });
