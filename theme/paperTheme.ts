@@ -50,6 +50,8 @@ function themeFrom(base: MD3Theme, palette: Palette): Theme {
       onSurface: palette.text,
       surfaceVariant: palette.well,
       onSurfaceVariant: palette.textMuted,
+      surfaceDisabled: palette.well,
+      onSurfaceDisabled: palette.outline,
       outline: palette.outline,
       outlineVariant: palette.border,
       error: palette.bad,

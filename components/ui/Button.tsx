@@ -8,7 +8,7 @@ const MODES = {
   primary: 'contained',
   secondary: 'contained-tonal',
   quiet: 'text',
-  danger: 'text',
+  danger: 'contained-tonal',
 } as const;
 
 interface Props {
@@ -37,6 +37,7 @@ export function Button({
       mode={MODES[kind]}
       onPress={() => onPress()}
       disabled={disabled || busy}
+      buttonColor={kind === 'danger' ? palette.badSoft : undefined}
       textColor={kind === 'danger' ? palette.bad : undefined}
       icon={shownIcon && (({ color }) => <Icon name={shownIcon} color={color} size={20} />)}
       maxFontSizeMultiplier={ONE_LINE_TEXT_SCALE}

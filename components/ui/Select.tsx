@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { font, radius, usePalette } from '@/theme';
+import { font, radius, space, usePalette } from '@/theme';
 import { Field, type FieldProps } from './Field';
 import type { Choice } from './Segmented';
 
@@ -23,7 +23,12 @@ export function Select<Value extends string>({
   const colors = { color: palette.text, backgroundColor: palette.surface };
   return (
     <Field label={label} error={error}>
-      <View style={[styles.frame, { borderColor: error ? palette.bad : palette.outline }]}>
+      <View
+        style={[
+          styles.frame,
+          { backgroundColor: palette.surface, borderColor: error ? palette.bad : palette.outline },
+        ]}
+      >
         <Picker
           // On phones the picker drops aria-label.
           accessibilityLabel={label}
@@ -43,7 +48,7 @@ export function Select<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  frame: { borderWidth: 1, borderRadius: radius.md, overflow: 'hidden' },
+  frame: { paddingRight: space.sm, borderWidth: 1, borderRadius: radius.md, overflow: 'hidden' },
   picker: {
     minHeight: 52,
     paddingHorizontal: 12,

@@ -38,6 +38,7 @@ export function BrowseScreen(): ReactElement {
       <View style={styles.filters}>
         <TextField
           label="Search by title"
+          placeholder="How the title starts"
           inputMode="search"
           autoCorrect={false}
           autoComplete="off"

@@ -14,7 +14,7 @@ export function SharedPieceRow({ piece, onPress }: Props): ReactElement {
     <Row
       icon="music-note-eighth"
       title={piece.title}
-      subtitle={`${drums} · ${piece.defaultTempo} BPM\nShared by ${piece.authorName}`}
+      subtitle={`${drums} · ${piece.defaultTempo}\u00a0BPM\nShared by ${piece.authorName}`}
       onPress={onPress}
     />
   );

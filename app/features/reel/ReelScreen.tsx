@@ -52,7 +52,7 @@ export function ReelScreen({ route, navigation }: ScreenProps<'Reel'>): ReactEle
           title="Too long for a reel"
           message={`A reel runs up to ${MAX_REEL_MINUTES} minutes. Loop fewer measures, or raise the tempo.`}
         >
-          <Button label="Back to Practice" onPress={navigation.goBack} />
+          <Button label="Back to practice" onPress={navigation.goBack} />
         </EmptyState>
       );
     }

@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetRows } from '@/components/ui/SheetRows';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/theme';
 import { request } from '../../online/request';
 import { Unloaded } from '../../online/Unloaded';
 import { refreshBlocks, useBlocks } from '../hooks/useBlocks';
@@ -26,14 +25,14 @@ export function BlockedSheet({ onClose }: { onClose: () => void }): ReactElement
               ? "Their music doesn't show in Browse."
               : "You haven't blocked anyone. To do so, open their piece and tap the flag."}
           </Text>
-          <View style={styles.rows}>
+          <SheetRows>
             {blocks.data.map(({ id, displayName }) => (
               <Row
                 key={id}
                 title={displayName}
                 action={
                   <Button
-                    kind="secondary"
+                    kind="quiet"
                     label="Unblock"
                     disabled={unblocking.isPending}
                     onPress={() => unblocking.mutate(id)}
@@ -41,7 +40,7 @@ export function BlockedSheet({ onClose }: { onClose: () => void }): ReactElement
                 }
               />
             ))}
-          </View>
+          </SheetRows>
         </>
       ) : (
         <Unloaded subject="the list" queries={[blocks]} />
@@ -49,5 +48,3 @@ export function BlockedSheet({ onClose }: { onClose: () => void }): ReactElement
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ rows: { marginHorizontal: -space.md, gap: space.sm } });

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetRows } from '@/components/ui/SheetRows';
 import { Stepper } from '@/components/ui/Stepper';
 import {
   addMeasure,
@@ -14,7 +14,6 @@ import {
 } from '@/core/music/edits/measures';
 import { measureAt, partAt } from '@/core/music/edits/slots';
 import { MAX_METER_COUNT } from '@/core/music/limits';
-import { space } from '@/theme';
 import { closingOnEdit, type EditingSheet } from '../hooks/useDraft';
 
 const METER_UNITS = [2, 4, 8, 16];
@@ -27,7 +26,7 @@ export function MeasureOptions(props: EditingSheet & { title: string }): ReactEl
   const units = METER_UNITS.map((value) => ({ value, label: `${num}/${value}` }));
   return (
     <Sheet title={props.title} onClose={props.onClose}>
-      <View style={styles.rows}>
+      <SheetRows>
         <Row
           icon="content-copy"
           title="Copy measure"
@@ -47,7 +46,7 @@ export function MeasureOptions(props: EditingSheet & { title: string }): ReactEl
           subtitle="From every part"
           onPress={() => edit(removeMeasure)}
         />
-      </View>
+      </SheetRows>
       <Stepper label="Time signature" value={num} min={1} max={MAX_METER_COUNT} onChange={setNum} />
       <Segmented label="Time signature" choices={units} value={den} onChange={setDen} />
       <Button
@@ -59,5 +58,3 @@ export function MeasureOptions(props: EditingSheet & { title: string }): ReactEl
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ rows: { marginHorizontal: -space.md } });

@@ -23,8 +23,7 @@ export function Summary({ title, seatName, reps, best }: Props): ReactElement {
           <Text role="heading" variant="titleLarge">
             {title}
           </Text>
-          <Text tone="textMuted">{seatName}</Text>
-          <Text tone="textMuted">{plural(reps.length, 'rep')}</Text>
+          <Text tone="textMuted">{`${seatName} · ${plural(reps.length, 'rep')}`}</Text>
         </View>
         {best !== null && (
           <View

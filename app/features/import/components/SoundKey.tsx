@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetRows } from '@/components/ui/SheetRows';
 import { Text } from '@/components/ui/Text';
 import type { PartChoice, SoundMeaning } from '@/core/music/types';
 import { soundMeanings } from '@/core/musicxml/kit/meanings';
@@ -50,18 +51,20 @@ export function SoundKey({ onChange, ...mapped }: Props): ReactElement {
         <Sheet title={`Notes in ${choice.name}`} onClose={() => setIsOpen(false)}>
           {readings.map(([sound, meaning], i) => (
             <Fragment key={i}>
-              <Row
-                title={meaningText(meaning, choice.drum)}
-                subtitle={soundText(sound)}
-                detail={
-                  guessed.includes(sound) && (
-                    <Text variant="labelMedium" tone="caution">
-                      Guess
-                    </Text>
-                  )
-                }
-                onPress={() => setEdited(sound === edited ? null : sound)}
-              />
+              <SheetRows>
+                <Row
+                  title={meaningText(meaning, choice.drum)}
+                  subtitle={soundText(sound)}
+                  detail={
+                    guessed.includes(sound) && (
+                      <Text variant="labelMedium" tone="caution">
+                        Guess
+                      </Text>
+                    )
+                  }
+                  onPress={() => setEdited(sound === edited ? null : sound)}
+                />
+              </SheetRows>
               {sound === edited && (
                 <>
                   <PartPreview {...mapped} sound={sound} />

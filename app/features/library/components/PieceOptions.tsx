@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStack } from '@/app/navigation/routes';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetRows } from '@/components/ui/SheetRows';
 import type { PieceSummary } from '@/core/music/types';
-import { space } from '@/theme';
 
 interface Props {
   piece: PieceSummary;
@@ -19,7 +18,7 @@ export function PieceOptions({ piece: { id, title }, onClose }: Props): ReactEle
   };
   return (
     <Sheet title={title} onClose={onClose}>
-      <View style={styles.rows}>
+      <SheetRows>
         <Row
           icon="pencil-outline"
           title="Edit"
@@ -35,9 +34,7 @@ export function PieceOptions({ piece: { id, title }, onClose }: Props): ReactEle
           title="Replace from file"
           onPress={closeAnd(() => stack.navigate('Import', { replacePieceId: id }))}
         />
-      </View>
+      </SheetRows>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ rows: { marginHorizontal: -space.md } });

@@ -19,7 +19,7 @@ interface Props {
 }
 
 const STANDINGS = {
-  private: { icon: 'lock-outline', text: 'Private' },
+  private: { icon: 'music-note-eighth', text: 'Private' },
   copy: { icon: 'content-copy', text: 'Your copy' },
   line: { icon: 'account-group-outline', text: 'Shared to line' },
   public: { icon: 'earth', text: 'Public' },
