@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import { space } from '@/theme';
 import { Unloaded } from '../online/Unloaded';
+import { JoinCodeCard } from './components/JoinCodeCard';
 import { LeaveButton } from './components/LeaveButton';
 import { MembersCard } from './components/MembersCard';
 import { MusicCard } from './components/MusicCard';
@@ -42,14 +39,7 @@ export function LineScreen({ navigation, route }: ScreenProps<'Line'>): ReactEle
       )}
       {lines.isSuccess && line && (
         <>
-          <Card title="Join code">
-            <Text selectable variant="headlineLarge" tone="primary" style={styles.code}>
-              {line.joinCode}
-            </Text>
-            <Text variant="bodyMedium" tone="textMuted">
-              Anyone with this code can join from their Lines tab.
-            </Text>
-          </Card>
+          <JoinCodeCard line={line} />
           <MusicCard lineId={line.id} />
           <MembersCard line={line} />
           <LeaveButton line={line} onLeft={navigation.goBack} />
@@ -58,5 +48,3 @@ export function LineScreen({ navigation, route }: ScreenProps<'Line'>): ReactEle
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ code: { letterSpacing: space.xs } });
