@@ -7,7 +7,14 @@ import { dismissAudioNeed, isOnSpeaker, useAudio, warmUpAudio } from '@/store/au
 import { HeadphonesSheet } from './components/HeadphonesSheet';
 import { MicrophoneNotice } from './components/MicrophoneNotice';
 
-function useMostImportantNotice(): ReactElement | null {
+interface Props {
+  /** False where something else needs the room more than a word about headphones. */
+  advises?: boolean;
+  /** Applies only around a notice. */
+  style?: StyleProp<ViewStyle>;
+}
+
+function useMostImportantNotice(advises: boolean): ReactElement | null {
   const stack = useStack();
   const audio = useAudio();
   if (audio.microphone === 'denied' || audio.microphone === 'unavailable') {
@@ -32,20 +39,20 @@ function useMostImportantNotice(): ReactElement | null {
       />
     );
   }
-  return isOnSpeaker(audio) ? (
+  return advises && isOnSpeaker(audio) ? (
     <Notice icon="headphones-off" message="No headphones. They give the truest score." />
   ) : null;
 }
 
 /**
  * For any screen that starts takes. It loads the sounds ahead of Start, shows at most one notice,
- * asks which headphones are on, and leads to Calibration. `style` applies only around a notice.
+ * asks which headphones are on, and leads to Calibration.
  */
-export function AudioNotices({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
+export function AudioNotices({ advises = true, style }: Props): ReactElement {
   const stack = useStack();
   const isFocused = useIsFocused();
   const need = useAudio((audio) => (isFocused ? audio.need : null));
-  const notice = useMostImportantNotice();
+  const notice = useMostImportantNotice(advises);
 
   useFocusEffect(warmUpAudio);
   useEffect(() => {

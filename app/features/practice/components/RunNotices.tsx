@@ -33,6 +33,7 @@ function useRunNotice({ part, setup }: Practice): ComponentProps<typeof Notice> 
 /** What the player should know about the last rep, and about the sound. */
 export function RunNotices({ practice }: { practice: Practice }): ReactElement {
   const notice = useRunNotice(practice);
+  const hasResult = useRun(({ rep }) => rep !== null);
   return (
     <>
       {notice && (
@@ -40,7 +41,7 @@ export function RunNotices({ practice }: { practice: Practice }): ReactElement {
           <Notice {...notice} />
         </View>
       )}
-      <AudioNotices style={styles.notice} />
+      <AudioNotices advises={!notice && !hasResult} style={styles.notice} />
     </>
   );
 }

@@ -8,8 +8,8 @@ import { usePracticeOptions } from '@/store/practiceOptions';
 import { useRun } from '@/store/practiceRun';
 import { ONE_LINE_TEXT_SCALE, radius, space, usePalette } from '@/theme';
 import type { Practice } from '../../hooks/usePractice';
+import { BACKING_NAMES } from './BackingField';
 import { OptionsSheet } from './OptionsSheet';
-import { BACKING_NAMES } from './SoundOptions';
 import { TempoField } from './TempoField';
 
 /** The tempo, the way to every other option, and Start. */

@@ -6,6 +6,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SliderField } from '@/components/ui/SliderField';
 import { NOTATION_SCALES, usePracticeOptions } from '@/store/practiceOptions';
 import type { Practice } from '../../hooks/usePractice';
+import { BackingField } from './BackingField';
 import { RepOptions } from './RepOptions';
 import { SoundOptions } from './SoundOptions';
 
@@ -23,6 +24,7 @@ export function OptionsSheet({ practice, onClose }: Props): ReactElement {
   const { notationScale, landscape } = usePracticeOptions();
   return (
     <Sheet title="Practice options" onClose={onClose}>
+      <BackingField />
       <RepOptions practice={practice} />
       <SoundOptions />
       <SliderField

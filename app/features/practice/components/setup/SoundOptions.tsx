@@ -2,15 +2,8 @@ import type { ReactElement } from 'react';
 import { Field } from '@/components/ui/Field';
 import { Segmented } from '@/components/ui/Segmented';
 import { SliderField } from '@/components/ui/SliderField';
-import type { Backing, Mix } from '@/core/sound/mix';
+import type { Mix } from '@/core/sound/mix';
 import { usePracticeOptions } from '@/store/practiceOptions';
-
-export const BACKING_NAMES: Record<Backing, string> = { line: 'Full line', click: 'Click only' };
-
-const BACKINGS = (['line', 'click'] as const).map((value) => ({
-  value,
-  label: BACKING_NAMES[value],
-}));
 
 const SUBDIVISIONS = [
   { value: 'beats', label: 'Beats' },
@@ -31,14 +24,6 @@ export function SoundOptions(): ReactElement {
     usePracticeOptions.setState({ mix: { ...mix, ...changes } });
   return (
     <>
-      <Field label="Play along with">
-        <Segmented
-          label="Play along with"
-          choices={BACKINGS}
-          value={mix.backing}
-          onChange={(backing) => change({ backing })}
-        />
-      </Field>
       <Field label="Click">
         <Segmented
           label="Click"
