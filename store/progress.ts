@@ -10,7 +10,7 @@ import { type LevelProgress, levelProgress } from '@/core/progress/xp';
 import { TOTALS, type Totals } from '@/services/storage/progress';
 import { currentFolder, watch } from './folders';
 
-interface Progress extends LevelProgress {
+export interface Progress extends LevelProgress {
   xpTotal: number;
   weekStart: WeekStart;
   /** This week's three. */

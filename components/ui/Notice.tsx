@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 const LOOKS = {
   info: { ink: 'primary', ground: 'primarySoft', icon: 'information-outline' },
   good: { ink: 'good', ground: 'goodSoft', icon: 'check-circle-outline' },
+  earned: { ink: 'brassText', ground: 'brassSoft', icon: 'trophy-outline' },
   caution: { ink: 'caution', ground: 'cautionSoft', icon: 'alert-outline' },
   bad: { ink: 'bad', ground: 'badSoft', icon: 'alert-circle-outline' },
 } as const;

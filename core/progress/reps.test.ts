@@ -3,7 +3,7 @@ import { playedRep } from '../scoring/scoreRep';
 import { anyRep, SEEDED } from '../scoring/testing/arbitraries';
 import { score } from '../scoring/testing/drummer';
 import { bestsAfter, bestTempo, pieceBestTempo } from './bests';
-import { isClean } from './clean';
+import { firstShortfall, isClean } from './clean';
 import { dirtyMeasures, highlights } from './history';
 import { isPossibleRep } from './possible';
 import { repSchema } from './repSchema';
@@ -16,10 +16,16 @@ describe('a clean rep', () => {
     expect(isClean(repOf(justClean))).toBe(true);
   });
 
-  test.each([{ scorePct: 89 }, { hits: 39 }, { missed: 2 }, { extra: 2 }, { measureScores: [69] }])(
-    'is spoiled by %j',
-    (fields) => expect(isClean(repOf({ ...justClean, ...fields }))).toBe(false),
-  );
+  test.each([
+    [{ scorePct: 89 }, 'score'],
+    [{ hits: 39 }, 'hits'],
+    [{ missed: 2 }, 'slips'],
+    [{ extra: 2 }, 'slips'],
+    [{ measureScores: [69] }, 'measure'],
+  ])('is spoiled by %j', (fields, shortfall) => {
+    const rep = repOf({ ...justClean, ...fields });
+    expect([isClean(rep), firstShortfall(rep)]).toEqual([false, shortfall]);
+  });
 });
 
 describe('possible reps', () => {

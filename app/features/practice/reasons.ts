@@ -1,3 +1,10 @@
+import {
+  CLEAN_HITS_PCT,
+  CLEAN_SCORE_PCT,
+  LOWEST_MEASURE_PCT,
+  NOTES_PER_SLIP,
+  type Shortfall,
+} from '@/core/progress/clean';
 import type { Uncounted } from '@/core/scoring/types';
 import type { SetEnding } from '@/store/practiceSet';
 
@@ -12,4 +19,11 @@ export const INTERRUPTION_REASONS: Partial<Record<SetEnding, string>> = {
   routeChanged: 'Your headphones changed, which stopped the rep. Finished passes count.',
   backgrounded: 'Leaving the app stopped the rep. Finished passes count.',
   microphoneLost: 'The microphone cut out, which stopped the rep. Finished passes count.',
+};
+
+export const SHORTFALL_REASONS: Record<Shortfall, string> = {
+  score: `A clean rep scores ${CLEAN_SCORE_PCT}% or more.`,
+  hits: `A clean rep has ${CLEAN_HITS_PCT}% of its strokes on time.`,
+  slips: `A clean rep misses or adds at most 1 stroke in ${NOTES_PER_SLIP}.`,
+  measure: `A clean rep has no measure under ${LOWEST_MEASURE_PCT}%.`,
 };

@@ -7,6 +7,7 @@ import { closeRun, stopRun, useRun } from '@/store/practiceRun';
 import { usePalette } from '@/theme';
 import { useMusicStand } from '../hooks/useMusicStand';
 import { usePractice } from '../hooks/usePractice';
+import { useProgressAtStart } from '../hooks/useProgressAtStart';
 import { useShortcuts } from '../hooks/useShortcuts';
 import { PlayingView } from './playing/PlayingView';
 import { RestView } from './playing/RestView';
@@ -24,6 +25,7 @@ function stopOnLeaving(): () => void {
 export function PieceOnStand({ piece }: { piece: Piece }): ReactElement {
   const { paper } = usePalette();
   const practice = usePractice(piece);
+  const progressAtStart = useProgressAtStart();
   const { isRunning, isListening, isResting, set, rep, ladder } = useRun();
 
   const stepTempo = (direction: 1 | -1): void => {
@@ -44,7 +46,7 @@ export function PieceOnStand({ piece }: { piece: Piece }): ReactElement {
     return isResting ? (
       <RestView rep={rep} ladder={ladder} />
     ) : (
-      <ResultView practice={practice} rep={rep} />
+      <ResultView practice={practice} rep={rep} progressAtStart={progressAtStart} />
     );
   }
 

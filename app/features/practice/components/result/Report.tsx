@@ -8,22 +8,25 @@ import { loopPage } from '@/core/practice/loopPage';
 import { plural } from '@/core/plural';
 import { loopName } from '@/core/timeline/loop';
 import type { ScoredRep } from '@/store/practiceSet';
+import type { Progress } from '@/store/progress';
 import { COLUMN_WIDTH, space } from '@/theme';
 import { useSpacePx } from '../../hooks/useSpacePx';
 import { PAGE_MARGIN } from '../page/Paper';
 import { ErrorPlot } from './ErrorPlot';
 import { MarkedLine } from './MarkedLine';
 import { MeasureStrip } from './MeasureStrip';
+import { Milestones } from './Milestones';
 import { Summary } from './Summary';
 
 interface Props {
   rep: ScoredRep;
+  progressAtStart: Progress;
   widthPx: number;
   notices: ReactElement;
 }
 
 /** The figures, what to fix, and then the music with its marks. */
-export function Report({ rep, widthPx, notices }: Props): ReactElement {
+export function Report({ rep, progressAtStart, widthPx, notices }: Props): ReactElement {
   const { timeline, result, findings } = rep;
   const { loop, tempo } = timeline.setup;
   const [pass, setPass] = useState(result.passes);
@@ -41,12 +44,13 @@ export function Report({ rep, widthPx, notices }: Props): ReactElement {
     <>
       {notices}
       <View style={[styles.figures, { width: columnPx }]}>
-        <Text tone="textMuted">{`${passes} of ${loopName(labels, loop)} at ${tempo}`}</Text>
+        <Text tone="textMuted">{`${passes} of ${loopName(labels, loop)} at ${tempo} BPM`}</Text>
         <Summary result={result} />
         {findings.map(({ text }) => (
           <Notice key={text} kind="caution" icon="bullhorn-outline" message={text} />
         ))}
         <MeasureStrip measures={result.measures} labels={labels} widthPx={columnPx} />
+        <Milestones since={progressAtStart} />
         <ErrorPlot rep={rep} widthPx={columnPx} />
         <Text variant="bodySmall" tone="textMuted">
           Only timing is scored: not sticking, accents or dynamics.

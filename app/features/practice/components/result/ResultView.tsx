@@ -6,6 +6,7 @@ import { MAX_TEMPO } from '@/core/music/tempo';
 import { weakSpot } from '@/core/scoring/weakSpot';
 import { closeRun } from '@/store/practiceRun';
 import type { ScoredRep } from '@/store/practiceSet';
+import type { Progress } from '@/store/progress';
 import { space, usePalette } from '@/theme';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { Practice } from '../../hooks/usePractice';
@@ -16,9 +17,10 @@ import { Report } from './Report';
 interface Props {
   practice: Practice;
   rep: ScoredRep;
+  progressAtStart: Progress;
 }
 
-export function ResultView({ practice, rep }: Props): ReactElement {
+export function ResultView({ practice, rep, progressAtStart }: Props): ReactElement {
   const { border } = usePalette();
   const isLandscape = useIsLandscape();
   const { start, tempoStep } = practice;
@@ -29,7 +31,12 @@ export function ResultView({ practice, rep }: Props): ReactElement {
       <Header title="Rep result" onBack={closeRun} />
       <Paper>
         {({ widthPx }) => (
-          <Report rep={rep} widthPx={widthPx} notices={<RunNotices practice={practice} />} />
+          <Report
+            rep={rep}
+            progressAtStart={progressAtStart}
+            widthPx={widthPx}
+            notices={<RunNotices practice={practice} />}
+          />
         )}
       </Paper>
       <View style={[styles.actions, isLandscape && styles.row, { borderColor: border }]}>

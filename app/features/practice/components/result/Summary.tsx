@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { markPath } from '@/core/practice/strokeMarks';
+import { firstShortfall } from '@/core/progress/clean';
 import type { RepResult, Verdict } from '@/core/scoring/types';
 import { font, radius, space, usePalette } from '@/theme';
+import { SHORTFALL_REASONS } from '../../reasons';
 import { VERDICT_LOOKS } from '../../verdictLooks';
 
 interface FigureProps {
@@ -43,6 +45,8 @@ function leanName(leanMs: number | null): string {
 
 export function Summary({ result }: { result: RepResult }): ReactElement {
   const palette = usePalette();
+  const measureScores = result.measures.map(({ scorePct }) => scorePct);
+  const shortfall = firstShortfall({ ...result, measureScores });
   const counts = [
     ['hit', result.hits],
     ['early', result.early],
@@ -69,6 +73,11 @@ export function Summary({ result }: { result: RepResult }): ReactElement {
           </View>
         </View>
       </View>
+      {shortfall && (
+        <Text variant="bodyMedium" tone="textMuted">
+          {SHORTFALL_REASONS[shortfall]}
+        </Text>
+      )}
       <View style={[styles.figures, { backgroundColor: palette.background }]}>
         {counts.map(([mark, value]) => (
           <Figure key={mark} name={VERDICT_LOOKS[mark].name} value={value} mark={mark} />
