@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { dismissMessage } from '@/store/messages';
 import { radius } from '@/theme';
 
@@ -11,12 +12,8 @@ const READING_MS_PER_LETTER = 60;
 /** A message that stays for as long as it takes to read. */
 export function Toast({ message }: { message: string }): ReactElement {
   const reducesMotion = useReducedMotion();
-
-  useEffect(() => {
-    // The snackbar is a live region, which iOS lacks.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  // Elsewhere the snackbar is a live region.
+  useAnnouncement(Platform.OS === 'ios' ? message : undefined);
   return (
     <Snackbar
       visible

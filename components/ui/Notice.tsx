@@ -4,6 +4,7 @@ import { radius, space, usePalette } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const LOOKS = {
   info: { ink: 'primary', ground: 'primarySoft', icon: 'information-outline' },
@@ -23,6 +24,7 @@ interface Props {
 export function Notice({ message, kind = 'info', icon, action }: Props): ReactElement {
   const palette = usePalette();
   const look = LOOKS[kind];
+  useAnnouncement(kind === 'good' || kind === 'bad' ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: palette[look.ground] }]}>
       <Icon name={icon ?? look.icon} color={palette[look.ink]} size={20} />

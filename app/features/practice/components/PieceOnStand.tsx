@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { releaseAudio } from '@/store/audio';
 import type { Piece } from '@/core/music/types';
 import { closeRun, stopRun, useRun } from '@/store/practiceRun';
@@ -35,6 +36,7 @@ export function PieceOnStand({ piece }: { piece: Piece }): ReactElement {
     practice.change(changes);
   };
 
+  useAnnouncement(rep && !set ? `Score ${rep.result.scorePct}%` : undefined);
   useMusicStand(isRunning);
   useShortcuts({ startOrStop: isRunning ? stopRun : practice.start, stepTempo });
   useFocusEffect(stopOnLeaving);
