@@ -34,7 +34,7 @@ test("shows one bass drum's bests, with loops apart from the whole piece", async
   ]);
   expect(await screen.findByLabelText('Best clean tempo 110')).toBeOnTheScreen();
   expect(screen.getByLabelText('Tempo (BPM): from 110 to 120, highest 120')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Measures 1–2' })).toHaveTextContent(/150 BPM/);
+  expect(screen.getByRole('button', { name: 'Loop of measures 1–2' })).toHaveTextContent(/150 BPM/);
   fireEvent.press(screen.getByRole('radio', { name: 'Loops' }));
   expect(screen.getByLabelText('Tempo (BPM): from 150 to 150, highest 150')).toBeOnTheScreen();
 });
@@ -48,7 +48,7 @@ test('a dirty measure goes back to Practice as the loop', async () => {
 
 test('a loop that the piece no longer has is listed but not offered', async () => {
   open([{ loopStart: 4, loopEnd: 5, wholePiece: false }]);
-  expect(await screen.findByText('Measures since removed')).toBeOnTheScreen();
+  expect(await screen.findByText('Loop of measures since removed')).toBeOnTheScreen();
   expect(screen.queryByText('Best clean loops')).toBeNull();
 });
 
