@@ -19,12 +19,12 @@ export interface ListenerOptions {
    * no stroke is reported. Give 0 to get the raw times of a tap-along.
    */
   latencyMs: number | null;
-  /** Null when the microphone can't hear the app, as on headphones. Give it when in doubt. */
+  /** Null when the app plays nothing. Give it on headphones too, since they can leak. */
   ownSound: OwnSound | null;
   /** Each stroke, in order, in rep time with the latency taken off. */
   onStroke: (repSeconds: number) => void;
   /**
-   * With `ownSound`, called once near the count-in's end: the latency that it showed, or null if the
+   * With `ownSound`, called once by the count-in's end: the latency that it showed, or null if the
    * microphone didn't hear it. This also measures an earbud that is held to the microphone.
    */
   onCountIn?: (latencyMs: number | null) => void;

@@ -17,7 +17,7 @@ const QUIET_AFTER_SECONDS = 0.15;
 /** An echo that is this far out cancels badly, so what seems to be a stroke may well be the app. */
 const SLIP_SAMPLES = 0.2;
 /** How far the echo is blamed for more being left than usual. Even a quiet spell may hide a tap. */
-const BLAME = { playing: 0, quiet: 0.25, slipped: 0.5 };
+const BLAME = { playing: 0, quiet: 0.15, slipped: 0.7 };
 
 /** Takes the app's own sound out of what the microphone hears. */
 export class EchoCanceller {

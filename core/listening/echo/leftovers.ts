@@ -3,15 +3,16 @@ import { BAND_WIDTHS, BANDS, LEAST_POWER, powerRatio } from '../signal/bands';
 import type { EchoPath } from './echoPath';
 
 /** The share of an echo that cancelling leaves: at first, and the least and most to be believed. */
-const FIRST_SHARE = powerRatio(-6);
+const FIRST_SHARE = powerRatio(-9);
 const LEAST_SHARE = powerRatio(-24);
 const MOST_SHARE = 1;
 /** How far a share moves toward what one sound left, when that was less. */
 const STEP_DOWN = 0.4;
 /** One sound leaves more than the next, by up to this much. */
 const MARGIN = powerRatio(4);
-/** The room's reverberation falls by this in each frame. */
-const ROOM_DECAY = 0.92;
+/** For each frame. The mask lingers for the first reflections; later ones are just a fading ring. */
+const EARLY_DECAY = 0.94;
+const LATE_DECAY = 0.88;
 /** Distortion spreads a tenth of what is left evenly over the spectrum. */
 const SPREADS = BAND_WIDTHS.map((width) => width / sum(BAND_WIDTHS) / 10);
 /** A new sound doubles the echo's power, held with this decay. */
@@ -42,10 +43,11 @@ export class Leftovers {
     }
     this.heldPower = Math.max(power, ATTACK_HOLD * this.heldPower);
 
+    const decay = this.framesSinceAttack > JUDGED_AFTER_FRAMES ? LATE_DECAY : EARLY_DECAY;
     for (let band = 0; band < bands; band++) {
       const echo = echoPowers[band] + SPREADS[band] * power;
-      const oldEcho = ROOM_DECAY * echoPeaks[band];
-      const oldLeft = ROOM_DECAY * leftPeaks[band];
+      const oldEcho = decay * echoPeaks[band];
+      const oldLeft = decay * leftPeaks[band];
       echoPeaks[band] = echo > oldEcho ? echo : oldEcho;
       leftPeaks[band] = left[band] > oldLeft ? left[band] : oldLeft;
       mask[band] = MARGIN * shares[band] * echoPeaks[band] + doubtPowers[band];
