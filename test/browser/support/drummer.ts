@@ -96,6 +96,9 @@ export async function simulateDrummer(
 
     forgetTakes: () => page.evaluate(() => void (window.room.takes = [])),
 
+    unplugMicrophone: () =>
+      page.evaluate(() => window.room.tracks.at(-1).dispatchEvent(new Event('ended'))),
+
     isMicrophoneOn: () =>
       page.evaluate(() => window.room.tracks.some(({ readyState }) => readyState === 'live')),
   };

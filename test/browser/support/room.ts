@@ -70,6 +70,10 @@ export function installRoom({
     return names.get(buffer)!;
   }
 
+  // Through the loudspeaker, the app's silent capture node would close a cycle, which Chromium
+  // delays by 3 ms. It runs there just as well unconnected.
+  Object.assign(AudioWorkletNode.prototype, { connect: () => undefined });
+
   window.AudioContext = class extends AudioContext {
     air = new GainNode(this);
     output = new GainNode(this);
