@@ -85,7 +85,7 @@ describe('stroke times on a phone', () => {
     'hold from start to start with buffers of %i frames',
     async (bufferFrames) => {
       phone.bufferFrames = bufferFrames;
-      for (let start = 0; start < 4; start++) {
+      for (let start = 0; start < 10; start++) {
         await expectTrueRep();
         releaseAudio();
       }

@@ -3,8 +3,11 @@ import { MicrophoneClock } from './microphoneClock';
 import type { DeviceEvents } from './platformType';
 
 const BLOCK_FRAMES = 512;
-/** Callbacks can keep step with the output's buffers, so its clock is also read between them. */
-const OUTPUT_READ_MS = 15;
+/**
+ * Callbacks can keep step with the output's buffers, so its clock is also read between them,
+ * at a period that keeps step with no buffer size.
+ */
+const OUTPUT_READ_MS = 13;
 /** A waking output fills its buffers and then stands still. Past this much, its clock is steady. */
 const WAKING_SECONDS = 0.25;
 
