@@ -97,7 +97,7 @@ export async function simulateDrummer(
     forgetTakes: () => page.evaluate(() => void (window.room.takes = [])),
 
     unplugMicrophone: () =>
-      page.evaluate(() => window.room.tracks.at(-1).dispatchEvent(new Event('ended'))),
+      page.evaluate(() => window.room.tracks.at(-1)?.dispatchEvent(new Event('ended'))),
 
     isMicrophoneOn: () =>
       page.evaluate(() => window.room.tracks.some(({ readyState }) => readyState === 'live')),
