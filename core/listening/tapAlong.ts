@@ -4,7 +4,7 @@ import { mean, median } from '../statistics';
 export const TAP_ALONG_TEMPO = 80;
 /** With a count-in of four, these take 15 seconds. */
 export const TAP_ALONG_BEATS = 16;
-export const MAX_LATENCY_MS = 400;
+const MAX_LATENCY_MS = 400;
 
 /** How far a player's own rushing or dragging may carry the taps past either end of the range. */
 const LEAN_MS = 50;

@@ -12,6 +12,8 @@ const LATENESS_STEP = 0.85;
 /** The drift is a mean over the take so far, within these bounds. */
 const LEAST_DRIFT_FRAMES = FRAMES_PER_SECOND;
 const MOST_DRIFT_FRAMES = 8 * FRAMES_PER_SECOND;
+/** Unless the echo keeps showing it, the drift is forgotten in about a minute. */
+const DRIFT_KEPT = 1 - 1 / (60 * FRAMES_PER_SECOND);
 /** This long after a stroke, what the microphone hears is no longer the player. */
 const QUIET_AFTER_SECONDS = 0.15;
 /** An echo that is this far out cancels badly, so what seems to be a stroke may well be the app. */
@@ -42,6 +44,7 @@ export class EchoCanceller {
     const { reference, path, leftovers, played, leftPowers } = this;
     this.frames++;
     this.origin += this.driftPerFrame;
+    this.driftPerFrame *= DRIFT_KEPT;
     const sounds = reference.takeSoundsDue((frameAt + FRAME - this.origin) / RATE);
     if (sounds.length > 0) {
       this.followLateness();
