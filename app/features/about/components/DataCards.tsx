@@ -10,7 +10,7 @@ export function DataCards(): ReactElement {
         <Row
           icon="cellphone"
           title="Your music, reps and settings"
-          subtitle="Without an account, Tapoff sends none of them anywhere. Profile can export them as a file."
+          subtitle="Without an account, Tapoff sends none of them anywhere. You can export your music and reps from Profile."
         />
         <Row
           icon="microphone-outline"

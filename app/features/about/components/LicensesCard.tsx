@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
@@ -39,6 +40,7 @@ export function LicensesCard(): ReactElement {
               {paragraph}
             </Text>
           ))}
+          <Button kind="secondary" label="Done" onPress={() => setOpened(null)} />
         </Sheet>
       )}
     </Card>
