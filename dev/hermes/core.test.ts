@@ -1,0 +1,81 @@
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { build } from 'esbuild';
+import { zipSync } from 'fflate';
+import { bySample } from '@/core/sound/samples';
+import { showFile } from '../bench/import/showFile';
+import { loadSampleBank } from '../cli/sampleBank';
+import { runOnHermes } from './runOnHermes';
+import { main } from './testing/tourOfCore';
+
+const TITLE = 'Malagueña 🥁';
+const hasHermes = process.platform === 'darwin' || process.arch === 'x64';
+/** hermes-engine-cli has no program for Linux or Windows on Arm. */
+const withHermes = hasHermes ? describe : describe.skip;
+
+/** Two engines' sines and logarithms may differ in their last bits. */
+const rounded = (results) =>
+  JSON.parse(JSON.stringify(results), (_, value) =>
+    typeof value === 'number' ? Math.round(value * 1e6) / 1e6 + 0 : value,
+  );
+
+/** Where a library has both, Metro takes its `.native.js` file and esbuild its `.browser.js`. */
+async function tourForPhones() {
+  const outfile = resolve('.build/tourOfCore.mjs');
+  const setup = ({ onLoad }) =>
+    onLoad({ filter: /\.browser\.js$/ }, ({ path }) => ({
+      contents: readFileSync(path.replace(/browser\.js$/, 'native.js'), 'utf8'),
+    }));
+  const entryPoints = [require.resolve('./testing/tourOfCore')];
+  await build({
+    entryPoints,
+    outfile,
+    bundle: true,
+    format: 'esm',
+    plugins: [{ name: 'native', setup }],
+  });
+  return outfile;
+}
+
+withHermes('Hermes', () => {
+  let onNode, onHermes;
+
+  beforeAll(async () => {
+    const xml = showFile(4).replace('Opener', TITLE);
+    const plain = Buffer.from(xml);
+    const files = [
+      plain,
+      Buffer.from(`\ufeff${xml}`, 'utf16le'),
+      zipSync({ 'score.xml': new Uint8Array(plain) }),
+    ];
+    const { samples } = loadSampleBank();
+    const input = {
+      files: files.map((bytes) => [...bytes]),
+      samples: bySample((name) => [...samples[name]]),
+    };
+    onNode = rounded(await main(input));
+    onHermes = rounded(await runOnHermes(await tourForPhones(), input));
+  });
+
+  test('imports plain, UTF-16 and zipped files, and hears a dragging left hand', () => {
+    expect(onHermes.imported.map(({ title }) => title)).toEqual([TITLE, TITLE, TITLE]);
+    expect(onHermes.result).toMatchObject({ notes: 32, hits: 16, late: 16, extra: 0 });
+    expect(onHermes.findings[0].text).toMatch(/left/i);
+  });
+
+  test.each([
+    'imported',
+    'book',
+    'synced',
+    'engraved',
+    'timeline',
+    'sounds',
+    'heard',
+    'result',
+    'findings',
+    'progress',
+  ])('agrees with Node: %s', (name) => {
+    expect(Object.keys(onNode[name])).not.toHaveLength(0);
+    expect(onHermes[name]).toEqual(onNode[name]);
+  });
+});
