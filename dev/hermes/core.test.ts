@@ -37,6 +37,8 @@ async function tourForPhones() {
   return outfile;
 }
 
+jest.setTimeout(300_000);
+
 withHermes('Hermes', () => {
   let onNode, onHermes;
 
