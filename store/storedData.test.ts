@@ -50,6 +50,14 @@ test('a damaged piece is named, and the others open', async () => {
   expect(await app.loadPiece(good.id)).toMatchObject(MUSIC);
 });
 
+test('one changed digit in a saved piece is caught', async () => {
+  const app = await startApp();
+  const { id } = await app.addPiece(MUSIC);
+  const key = `players/guest/music/${id}`;
+  app.disk.texts.set(key, app.disk.texts.get(key).replace('"beat":0', '"beat":9'));
+  await expect(app.loadPiece(id)).rejects.toThrow('damaged');
+});
+
 test('a record from a newer version is left as it is', async () => {
   const newer = '{"format":2,"value":"unknown"}';
   const app = await startApp(new Map([['players/guest/library', newer]]));

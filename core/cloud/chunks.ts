@@ -23,8 +23,8 @@ export function chunkIds({ revision, chunkCount }: Revision): string[] {
 }
 
 /** The bytes of each chunk. Nearly every piece takes one. */
-export function packMusic(music: Music): Uint8Array[] {
-  const json = JSON.stringify(musicSchema.parse(music));
+export function packMusic({ title, defaultTempo, parts, source }: Music): Uint8Array[] {
+  const json = JSON.stringify({ title, defaultTempo, parts, source });
   // With no date in it, a save that is sent again writes the same bytes.
   const packed = gzipSync(strToU8(json), { mtime: 0 });
   return Array.from({ length: Math.ceil(packed.length / CHUNK_BYTES) }, (_, index) =>

@@ -1,25 +1,17 @@
+import { hashText } from '../hash';
 import { MAX_PARTS_IN_FILE } from '../music/limits';
 import type { Music, PartChoice } from '../music/types';
 import { arrange } from './arrange';
 import { earlierChoices } from './choices';
 import type { ReadScore } from './types';
 
-const FNV_PRIME = 16_777_619;
-
-function mix(hash: number, text: string): number {
-  let mixed = hash;
-  for (let i = 0; i < text.length; i++) mixed = Math.imul(mixed ^ text.charCodeAt(i), FNV_PRIME);
-  return mixed ^ (mixed >>> 15);
-}
-
 /** Adds up a hash of each value with its path, so that the order of stored fields doesn't matter. */
 function hashOf(value: unknown, path: number): number {
   if (value === undefined) return 0;
-  if (typeof value !== 'object' || value === null) return mix(path, String(value));
-  return Object.entries(value).reduce(
-    (total, [key, field]) => (total + hashOf(field, mix(path, key))) | 0,
-    0,
-  );
+  if (typeof value !== 'object' || value === null) return hashText(String(value), path);
+  let total = 0;
+  for (const key in value) total += hashOf(Reflect.get(value, key), hashText(key, path));
+  return total | 0;
 }
 
 function checksumOf({ parts, defaultTempo }: Music): number {

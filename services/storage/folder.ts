@@ -1,10 +1,16 @@
 import { z } from 'zod';
+import { hashText } from '@/core/hash';
 import type { Disk } from './diskType';
 
 export const FORMAT_VERSION = 1;
 const SPARE = '.spare';
+const VALUE_KEY = '"value":';
 
-const envelopeSchema = z.object({ format: z.int(), value: z.unknown() });
+const envelopeSchema = z.object({
+  format: z.int(),
+  checksum: z.int().optional(),
+  value: z.unknown(),
+});
 
 /** Where one record is kept, and its shape. */
 export interface Slot<Value> {
@@ -16,6 +22,8 @@ export interface Slot<Value> {
   empty: Value;
   /** Written twice, because other records can't be found without it. */
   hasSpare?: true;
+  /** Too large to check on each read. Only valid values are written, and a checksum vouches for them. */
+  hasChecksum?: true;
 }
 
 export interface Reader {
@@ -46,6 +54,17 @@ interface Draft {
   value: unknown;
 }
 
+function encode(value: unknown, { hasChecksum }: Slot<unknown>): string {
+  const json = JSON.stringify(value);
+  const checksum = hasChecksum ? `"checksum":${hashText(json)},` : '';
+  return `{"format":${FORMAT_VERSION},${checksum}${VALUE_KEY}${json}}`;
+}
+
+function isAsWritten(text: string, checksum?: number): boolean {
+  if (checksum === undefined) return false;
+  return checksum === hashText(text.slice(text.indexOf(VALUE_KEY) + VALUE_KEY.length, -1));
+}
+
 /** Undefined for a missing or damaged record. */
 function decode<Value>(text: string | null, { schema }: Slot<Value>): Value | undefined {
   if (text === null) return undefined;
@@ -57,6 +76,7 @@ function decode<Value>(text: string | null, { schema }: Slot<Value>): Value | un
   }
   if (envelope.format > FORMAT_VERSION)
     throw new Error('A newer version of Tapoff saved this. Update the app to open it.');
+  if (isAsWritten(text, envelope.checksum)) return envelope.value as Value;
   return schema.safeParse(envelope.value).data;
 }
 
@@ -86,9 +106,9 @@ export function openFolder(disk: Disk, path: string, listener: FolderListener): 
     const written: [string, string][] = [];
     const removed: string[] = [];
     for (const { slot, value } of drafts) {
-      const text = JSON.stringify({ format: FORMAT_VERSION, value });
+      const text = value === undefined ? null : encode(value, slot);
       for (const key of keysOf(slot)) {
-        if (value === undefined) removed.push(key);
+        if (text === null) removed.push(key);
         else written.push([key, text]);
       }
     }

@@ -46,7 +46,13 @@ export const LIBRARY: Slot<LibraryEntry[]> = {
 };
 
 function musicSlot({ id, title }: PieceSummary): Slot<Music | null> {
-  return { key: `music/${id}`, label: `“${title}”`, schema: musicSchema, empty: null };
+  return {
+    key: `music/${id}`,
+    label: `“${title}”`,
+    schema: musicSchema,
+    empty: null,
+    hasChecksum: true,
+  };
 }
 
 export async function findEntry(reader: Reader, id: string): Promise<LibraryEntry | undefined> {
