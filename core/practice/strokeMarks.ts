@@ -1,4 +1,5 @@
 import type { EngravedLine } from '../engraving';
+import { decimalText } from '../engraving/decimalText';
 import type { Verdict } from '../scoring/types';
 import type { TimedStroke } from '../timeline/types';
 
@@ -14,8 +15,10 @@ export function markPlace(line: EngravedLine, stroke: TimedStroke): { x: number;
 }
 
 function polygon(x: number, y: number, radius: number, corners: number[][]): string {
-  const points = corners.map(([dx, dy]) => [x + dx * radius, y + dy * radius]);
-  return `M${points.map((point) => point.map((value) => value.toFixed(2)).join(' ')).join('L')}z`;
+  const points = corners.map(
+    ([dx, dy]) => `${decimalText(x + dx * radius)} ${decimalText(y + dy * radius)}`,
+  );
+  return `M${points.join('L')}z`;
 }
 
 function circle(size: number, turn: 1 | -1): number[][] {
