@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -39,6 +39,8 @@ export function PieceOnStand({ piece }: { piece: Piece }): ReactElement {
   useAnnouncement(rep && !set ? `Score ${rep.result.scorePct}%` : undefined);
   useMusicStand(isRunning);
   useShortcuts({ startOrStop: isRunning ? stopRun : practice.start, stepTempo });
+  // The phone's own Back goes one step at a time: from a rep to its result, then to the setup.
+  usePreventRemove(set !== null || rep !== null, isRunning ? stopRun : closeRun);
   useFocusEffect(stopOnLeaving);
   useEffect(() => closeRun, []);
 
