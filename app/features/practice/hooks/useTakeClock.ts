@@ -2,7 +2,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { type SharedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import type { Take } from '@/services/audio/take';
 
-const RESYNC_EVERY_MS = 100;
+export const RESYNC_EVERY_MS = 100;
 
 function offsetFromWallClock(take: Take): number {
   return take.playedSeconds() - Date.now() / 1000;

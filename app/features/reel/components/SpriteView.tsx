@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { G, Path, Text } from 'react-native-svg';
+import { OWN_LAYER } from '@/components/ui/ownLayer';
 import { cornerAt, stepAt } from '@/core/reel/sprites';
 import type { Sprite } from '@/core/reel/types';
 
@@ -27,7 +28,7 @@ export const SpriteView = memo(function SpriteView(props: Props): ReactElement {
   });
   return (
     <View style={[styles.clip, { top: clipTop * scale, height: (clipBottom - clipTop) * scale }]}>
-      <Animated.View style={moved}>
+      <Animated.View style={[OWN_LAYER, moved]}>
         <Svg width={width * scale} height={height * scale}>
           {inks.map(({ color, opacity, path, labels }) => (
             <G key={color} fill={color} fillOpacity={opacity}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { StaffLine } from '@/components/notation/StaffLine';
+import { OWN_LAYER } from '@/components/ui/ownLayer';
 import type { RolledLine } from '@/core/practice/scoreRoll';
 import type { RunningSet } from '@/store/practiceSet';
 import { usePalette } from '@/theme';
@@ -36,6 +37,6 @@ export const RollingLine = memo(function RollingLine(props: Props): ReactElement
 });
 
 const styles = StyleSheet.create({
-  line: { position: 'absolute' },
+  line: { ...OWN_LAYER, position: 'absolute' },
   divider: { position: 'absolute', top: -2, left: 0, right: 0, height: 3 },
 });

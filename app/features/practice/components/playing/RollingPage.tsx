@@ -1,14 +1,14 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
-import { valueAt } from '@/core/practice/keyframes';
+import { useReducedMotion } from 'react-native-reanimated';
 import { loopPage, type ViewSize } from '@/core/practice/loopPage';
 import { ScoreRoll } from '@/core/practice/scoreRoll';
 import type { RunningSet } from '@/store/practiceSet';
 import { radius, usePalette } from '@/theme';
 import { useSpacePx } from '../../hooks/useSpacePx';
-import { useTakeClock, useTakeValue } from '../../hooks/useTakeClock';
+import { useTakeValue } from '../../hooks/useTakeClock';
 import { PAGE_MARGIN } from '../page/Paper';
+import { Moving } from './Moving';
 import { RollingLine } from './RollingLine';
 
 /** In staff spaces: from the beams down to the sticking. */
@@ -31,32 +31,33 @@ export const RollingPage = memo(function RollingPage(
       roll: new ScoreRoll(timeline, fit.page, viewHeight, passes, { reducesMotion }),
     };
   }, [timeline, passes, widthPx, heightPx, wantedSpacePx, reducesMotion]);
-  const place = useTakeValue(take, (seconds) => roll.placeAt(seconds));
+  // Deferred, so that React spreads the next line's work over several frames.
+  const place = useDeferredValue(useTakeValue(take, (seconds) => roll.placeAt(seconds)));
   const { lines, playheadX, playheadY, scrollY } = useMemo(() => roll.viewAt(place), [roll, place]);
 
-  const clock = useTakeClock(take);
-  const scrolled = useAnimatedStyle(() => ({
-    transform: [{ translateY: -valueAt(scrollY, clock.get()) * spacePx }],
-  }));
-  const moved = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: (valueAt(playheadX, clock.get()) - PLAYHEAD.width / 2) * spacePx },
-      { translateY: (valueAt(playheadY, clock.get()) - PLAYHEAD.above) * spacePx },
-    ],
-  }));
   const playhead = {
+    left: (-PLAYHEAD.width / 2) * spacePx,
+    top: -PLAYHEAD.above * spacePx,
     width: PLAYHEAD.width * spacePx,
     height: (PLAYHEAD.above + PLAYHEAD.below) * spacePx,
     backgroundColor: palette.primary,
   };
 
   return (
-    <Animated.View style={[styles.roll, scrolled]}>
+    <Moving take={take} y={scrollY} unitPx={-spacePx} style={styles.roll}>
       {lines.map(({ key, ...line }) => (
         <RollingLine key={key} {...line} set={set} spacePx={spacePx} />
       ))}
-      <Animated.View role="img" aria-label="Playhead" style={[styles.playhead, playhead, moved]} />
-    </Animated.View>
+      <Moving
+        role="img"
+        aria-label="Playhead"
+        take={take}
+        x={playheadX}
+        y={playheadY}
+        unitPx={spacePx}
+        style={[styles.playhead, playhead]}
+      />
+    </Moving>
   );
 });
 
