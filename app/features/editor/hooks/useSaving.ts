@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { afterPaint } from '@/components/ui/afterPaint';
 import { differ, type Draft } from '@/core/music/edits/draft';
 import { finish } from '@/core/music/edits/finish';
 import type { Music, Piece } from '@/core/music/types';
@@ -43,6 +44,7 @@ export function useSaving(draft: Draft, opened?: Version): Saving {
   const save = async (): Promise<string | null> => {
     if (isSaved) return pieceId;
     setIsSaving(true);
+    await afterPaint();
     try {
       const version = await store(finish(draft), saved.version);
       setSaved({ draft, version });

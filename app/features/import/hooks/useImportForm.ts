@@ -4,6 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { useLeaveGuard } from '@/app/navigation/useLeaveGuard';
 import { useStack } from '@/app/navigation/routes';
+import { afterPaint } from '@/components/ui/afterPaint';
 import { titleSchema } from '@/core/music/schema';
 import type { Music, PartChoice, Piece } from '@/core/music/types';
 import { suggestedChoices } from '@/core/musicxml/choices';
@@ -58,10 +59,9 @@ export function useImportForm(score: ReadScore, replaced: Piece | null): ImportF
 
   const save = form.handleSubmit(
     ({ title, choices }) =>
-      store({ ...importedMusic(score, choices, replaced), title }, replaced).then(
-        setSavedId,
-        showError,
-      ),
+      afterPaint()
+        .then(() => store({ ...importedMusic(score, choices, replaced), title }, replaced))
+        .then(setSavedId, showError),
     // The title field may have scrolled out of view.
     ({ title }) => title?.message && showMessage(title.message),
   );

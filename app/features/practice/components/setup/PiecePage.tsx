@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { layOutPage, type Page, type PageLine } from '@/core/engraving';
 import type { MeasureLabel } from '@/core/music/measureLabels';
@@ -28,7 +28,8 @@ function lineIndexOf({ lines }: Page, measureIndex: number): number {
 
 /** The whole part, to read and to pick a loop from. Only the lines near the view are drawn. */
 export function PiecePage(props: Props): ReactElement {
-  const { part, bassDrum, labels, loop, focusIndex, widthPx, heightPx, onTapMeasure } = props;
+  // Deferred, so that a control answers before the page is engraved again.
+  const { part, bassDrum, labels, loop, focusIndex, widthPx, heightPx } = useDeferredValue(props);
   const spacePx = useSpacePx(widthPx);
   const page = useMemo(
     () => layOutPage(part, { widthSpaces: widthPx / spacePx, bassDrum }),
@@ -71,7 +72,7 @@ export function PiecePage(props: Props): ReactElement {
           spacePx={spacePx}
           labels={labels}
           loop={isWholePiece(loop, part.measures.length) ? null : loop}
-          onTapMeasure={onTapMeasure}
+          onTapMeasure={props.onTapMeasure}
         />
       )}
     />
