@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 import { checkFileSize, EXPORT_AGAIN_ADVICE, ImportError } from '@/core/musicxml/importError';
-import { readScore } from '@/core/musicxml/readScore';
 import type { ReadScore } from '@/core/musicxml/types';
 import type { PickedFile } from '@/services/files/pickedFile';
 import { pickFile } from '@/services/files/pickFile';
@@ -47,6 +46,8 @@ export function useScoreFile(): ScoreFile {
     try {
       checkFileSize(file.byteCount);
       onProgress(0);
+      // Loaded on first need, so that start-up never waits for the XML, zip and text decoders.
+      const { readScore } = await import('@/core/musicxml/readScore');
       const score = await readScore(await file.read(), file.name, { onProgress, signal });
       show({ step: 'read', score });
     } catch (error) {
