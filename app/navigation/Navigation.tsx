@@ -17,6 +17,7 @@ import { LineScreen } from '../features/lines/LineScreen';
 import { PracticeScreen } from '../features/practice/PracticeScreen';
 import { ReelScreen } from '../features/reel/ReelScreen';
 import { ShareScreen } from '../features/share/ShareScreen';
+import { BROWSER_HISTORY } from './browserHistory';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -36,6 +37,7 @@ export function Navigation(): ReactElement {
   return (
     <NavigationContainer
       theme={{ ...DefaultTheme, dark, colors }}
+      linking={BROWSER_HISTORY}
       documentTitle={{ enabled: false }}
     >
       {/* From iOS 26 a swipe anywhere goes back, which would take a slider's drag or end a rep. */}
