@@ -15,7 +15,7 @@ function contrast(...colors) {
 }
 
 const PAGES = ['background', 'surface', 'paper'];
-const TINTS = ['well', 'primarySoft', 'brassSoft', 'goodSoft', 'cautionSoft', 'badSoft'];
+const TINTS = ['well', 'primarySoft', 'goodSoft', 'cautionSoft', 'badSoft'];
 
 const GROUNDS_OF_TEXT = {
   text: [...PAGES, ...TINTS],

@@ -9,7 +9,6 @@ import { useAnnouncement } from './useAnnouncement';
 const LOOKS = {
   info: { ink: 'primary', ground: 'primarySoft', icon: 'information-outline' },
   good: { ink: 'good', ground: 'goodSoft', icon: 'check-circle-outline' },
-  earned: { ink: 'brassText', ground: 'brassSoft', icon: 'trophy-outline' },
   caution: { ink: 'caution', ground: 'cautionSoft', icon: 'alert-outline' },
   bad: { ink: 'bad', ground: 'badSoft', icon: 'alert-circle-outline' },
 } as const;

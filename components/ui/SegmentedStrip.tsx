@@ -5,11 +5,7 @@ import { Segmented, type SegmentedProps } from './Segmented';
 /** Choices that scroll sideways, so that they never take a second line from the music. */
 export function SegmentedStrip<Value>(props: SegmentedProps<Value>): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.grow}
-    >
+    <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.grow}>
       <View style={styles.grow}>
         <Segmented {...props} />
       </View>

@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     boxShadow: shadow.high,
   },
   heading: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.md },
-  title: { flex: 1, paddingVertical: space.sm },
+  title: { flex: 1, marginVertical: space.sm },
   content: { gap: space.md, padding: space.md, paddingTop: 0 },
 });

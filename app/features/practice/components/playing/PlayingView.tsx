@@ -25,7 +25,7 @@ export function PlayingView({ practice, set, onStepTempo }: Props): ReactElement
   const isLandscape = useIsLandscape();
   const { part, setup } = set.timeline;
   const heading = (
-    <View style={isLandscape ? styles.fill : styles.heading}>
+    <View style={isLandscape ? styles.fill : [styles.heading, { borderColor: border }]}>
       <Text role="heading" variant="bodyMedium" tone="textMuted" numberOfLines={1}>
         {practice.piece.title}
       </Text>
@@ -67,7 +67,7 @@ export function PlayingView({ practice, set, onStepTempo }: Props): ReactElement
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  heading: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  heading: { borderBottomWidth: 1, paddingHorizontal: space.md, paddingVertical: space.sm },
   panel: { borderTopWidth: 1, paddingVertical: space.sm },
   controls: {
     flexDirection: 'row',

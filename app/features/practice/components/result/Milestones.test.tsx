@@ -19,7 +19,6 @@ test('names only the challenges and the level that are new', async () => {
 
   act(() => useProgress.setState({ level: 2, challenges: withDone(2) }));
   const { title, xpReward } = challenges[1];
-  expect(await screen.findByRole('alert')).toHaveTextContent(
-    `Challenge done: ${title} (+${xpReward} XP). You reached level 2.`,
-  );
+  expect(await screen.findByText('You reached level 2')).toBeOnTheScreen();
+  expect(screen.getByText(/XP/)).toHaveTextContent(`+${xpReward} XP · ${title}`);
 });

@@ -46,11 +46,11 @@ export function Report({ rep, progressAtStart, widthPx, notices }: Props): React
       <View style={[styles.figures, { width: columnPx }]}>
         <Text tone="textMuted">{`${passes} of ${loopName(labels, loop)} at ${tempo} BPM`}</Text>
         <Summary result={result} />
+        <Milestones since={progressAtStart} />
         {findings.map(({ text }) => (
           <Notice key={text} kind="caution" icon="bullhorn-outline" message={text} />
         ))}
         <MeasureStrip measures={result.measures} labels={labels} widthPx={columnPx} />
-        <Milestones since={progressAtStart} />
         <ErrorPlot rep={rep} widthPx={columnPx} />
         <Text variant="bodySmall" tone="textMuted">
           Only timing is scored: not sticking, accents or dynamics.

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { markPath } from '@/core/practice/strokeMarks';
 import { firstShortfall } from '@/core/progress/clean';
 import type { RepResult, Verdict } from '@/core/scoring/types';
-import { font, radius, space, usePalette } from '@/theme';
+import { font, ONE_LINE_TEXT_SCALE, radius, space, usePalette } from '@/theme';
 import { SHORTFALL_REASONS } from '../../reasons';
 import { VERDICT_LOOKS } from '../../verdictLooks';
 
@@ -19,14 +19,19 @@ function Figure({ name, value, mark }: FigureProps): ReactElement {
   const palette = usePalette();
   return (
     <View accessible role="group" aria-label={`${name}: ${value}`} style={styles.figure}>
-      <Text variant={mark ? 'headlineMedium' : 'titleMedium'}>{value}</Text>
+      <Text
+        variant={mark ? 'headlineMedium' : 'titleMedium'}
+        maxFontSizeMultiplier={ONE_LINE_TEXT_SCALE}
+      >
+        {value}
+      </Text>
       <View style={styles.caption}>
         {mark && (
           <Svg width={10} height={10} aria-hidden>
             <Path d={markPath(mark, 5, 5, 5)} fill={palette[VERDICT_LOOKS[mark].tone]} />
           </Svg>
         )}
-        <Text variant="bodySmall" tone="textMuted">
+        <Text variant="bodySmall" tone="textMuted" maxFontSizeMultiplier={ONE_LINE_TEXT_SCALE}>
           {name}
         </Text>
       </View>
