@@ -12,7 +12,7 @@ import { chunks, db, lines, pieces, sentReps, users } from '@/functions/src/data
 import { memberFields } from '@/functions/src/lines/membership';
 import { TEST_LINE, TEST_LOGINS, type TestLogin } from './logins';
 
-async function share(
+export async function share(
   { userId, profile }: TestLogin,
   piece: Piece,
   lineId: string | null,
