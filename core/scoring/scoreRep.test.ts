@@ -110,6 +110,8 @@ describe('passes', () => {
 
   test.each([
     ['unfinished', scoreRep(quarters, [4, 5, 6], 6.5)],
+    ['unfinished', scoreRep(quarters, [1, 2], 3)],
+    ['silent', scoreRep(quarters, [1, 2], 6.5)],
     ['silent', score(quarters, [1, 2], 2)],
     ['noNotes', score(timelineOf([[[4, REST]]]), [4, 5])],
   ])('a rep that is %s earns nothing', (uncounted, result) => {

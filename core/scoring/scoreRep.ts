@@ -44,10 +44,17 @@ function measureResults(
   });
 }
 
-function whyUncounted(timeline: Timeline, passes: number, heard: number[]): Uncounted | null {
-  if (timeline.strokes.length === 0) return 'noNotes';
-  if (passes === 0) return 'unfinished';
-  return heard.length === 0 ? 'silent' : null;
+function whyUncounted(
+  { strokes, startSeconds }: Timeline,
+  passes: number,
+  heard: readonly number[],
+  stoppedSeconds: number,
+): Uncounted | null {
+  if (strokes.length === 0) return 'noNotes';
+  // A player who isn't heard never gets through a long piece, and needs to know why.
+  const wasDue = stoppedSeconds > startSeconds + strokes[0].seconds;
+  if (wasDue && !heard.some((onset) => onset >= startSeconds - WINDOW_SECONDS)) return 'silent';
+  return passes === 0 ? 'unfinished' : null;
 }
 
 /** `onsets` are in order and in rep time, with the latency taken off. */
@@ -76,7 +83,7 @@ export function scoreRep(
   const errors = pairs.map(({ errorMs }) => errorMs);
   const counts = countsOf(strokes, extras.length);
   const measures = measureResults(timeline, strokes, extras);
-  const uncounted = whyUncounted(timeline, passes, heard);
+  const uncounted = whyUncounted(timeline, passes, passes > 0 ? heard : onsets, stoppedSeconds);
   return {
     ...counts,
     passes,
