@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
-import { build } from 'esbuild';
 import { zipSync } from 'fflate';
 import { bySample } from '@/core/sound/samples';
 import { showFile } from '../bench/import/showFile';
@@ -18,24 +15,6 @@ const rounded = (results) =>
   JSON.parse(JSON.stringify(results), (_, value) =>
     typeof value === 'number' ? Math.round(value * 1e6) / 1e6 + 0 : value,
   );
-
-/** Where a library has both, Metro takes its `.native.js` file and esbuild its `.browser.js`. */
-async function tourForPhones() {
-  const outfile = resolve('.build/tourOfCore.mjs');
-  const setup = ({ onLoad }) =>
-    onLoad({ filter: /\.browser\.js$/ }, ({ path }) => ({
-      contents: readFileSync(path.replace(/browser\.js$/, 'native.js'), 'utf8'),
-    }));
-  const entryPoints = [require.resolve('./testing/tourOfCore')];
-  await build({
-    entryPoints,
-    outfile,
-    bundle: true,
-    format: 'esm',
-    plugins: [{ name: 'native', setup }],
-  });
-  return outfile;
-}
 
 jest.setTimeout(300_000);
 
@@ -56,7 +35,7 @@ withHermes('Hermes', () => {
       samples: bySample((name) => [...samples[name]]),
     };
     onNode = rounded(await main(input));
-    onHermes = rounded(await runOnHermes(await tourForPhones(), input));
+    onHermes = rounded(await runOnHermes(require.resolve('./testing/tourOfCore'), input));
   });
 
   test('imports plain, UTF-16 and zipped files, and hears a dragging left hand', () => {

@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { transformAsync } from '@babel/core';
-import { build } from 'esbuild';
+import { build, type Plugin } from 'esbuild';
 
 /** The package has no `bin` entry. */
 const PROGRAMS: Partial<Record<string, string>> = {
@@ -11,6 +11,15 @@ const PROGRAMS: Partial<Record<string, string>> = {
   'darwin x64': 'osx-bin/hermes',
   'darwin arm64': 'osx-bin/hermes',
   'win32 x64': 'win64-bin/hermes.exe',
+};
+
+/** Where a library has both, Metro takes its `.native.js` file and esbuild its `.browser.js`. */
+const AS_METRO_DOES: Plugin = {
+  name: 'native',
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /\.browser\.js$/ }, ({ path }) => ({
+      contents: readFileSync(path.replace(/browser\.js$/, 'native.js'), 'utf8'),
+    })),
 };
 
 /** One script for Hermes 0.12, which has neither classes nor block scopes. */
@@ -26,6 +35,7 @@ async function scriptFor(entry: string, input: unknown): Promise<string> {
     bundle: true,
     target: 'es2016',
     write: false,
+    plugins: [AS_METRO_DOES],
   });
   const lowered = await transformAsync(outputFiles[0].text, {
     configFile: false,
