@@ -10,7 +10,8 @@ function hashOf(value: unknown, path: number): number {
   if (value === undefined) return 0;
   if (typeof value !== 'object' || value === null) return hashText(String(value), path);
   let total = 0;
-  for (const key in value) total += hashOf(Reflect.get(value, key), hashText(key, path));
+  for (const key of Object.keys(value))
+    total += hashOf(Reflect.get(value, key), hashText(key, path));
   return total | 0;
 }
 
