@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { expectTimes } from '@/core/listening/testing/listen';
 import { measureOf, musicOf, setupOf } from '@/core/music/testing/build';
 import { calibrationTimeline } from '@/core/sound/calibrationTrack';
 import { DEFAULT_MIX } from '@/core/sound/mix';
@@ -26,8 +27,8 @@ const MUSIC = musicOf({ snare: [measureOf([1, 1, 1, 1])] });
 const timeline = buildTimeline(MUSIC, setupOf(MUSIC, { tempo: 120 }));
 const ROUND_TRIP_MS = 75;
 
-/** Starts a take in which the drummer plays every beat dead in time. */
-async function playRep({ beats = 8, ...request } = {}) {
+/** Starts a take in which the drummer plays every beat, dead in time unless told to wander. */
+async function playRep({ beats = 8, wanderSeconds = 0, ...request } = {}) {
   const heard = [];
   const onInterrupted = jest.fn();
   const take = await startTake({
@@ -39,7 +40,10 @@ async function playRep({ beats = 8, ...request } = {}) {
     onInterrupted,
     ...request,
   });
-  const played = Array.from({ length: beats }, (_, i) => 2 + i / 2);
+  const played = Array.from(
+    { length: beats },
+    (_, i) => 2 + i / 2 + wanderSeconds * Math.sin(i * i),
+  );
   if (take) phone.drum(played);
   const worstErrorMs = () =>
     Math.max(
@@ -110,6 +114,21 @@ describe('stroke times on a phone', () => {
     expect(rep.heard).toHaveLength(1200);
     expect(rep.worstErrorMs()).toBeLessThan(3);
   });
+
+  it.each([
+    [150, 0.001, 600],
+    [-150, 0.004, 90],
+    [150, 0.012, 90],
+  ])(
+    'hold on the speaker at %i ppm when strokes within %d s cover the clicks for %i s',
+    async (ppm, wanderSeconds, seconds) => {
+      phone.reset({ inputDrift: ppm / 1e6, output: SPEAKER, leak: 0.2 });
+      const { heard, played } = await playRep({ beats: 2 * seconds, wanderSeconds });
+      await phone.run(seconds + 3);
+      const afterCountIn = heard.filter((time) => time > 1.9);
+      expectTimes(afterCountIn, played, 3);
+    },
+  );
 
   it('hold through a second of held-up callbacks, and through one small dropped buffer', async () => {
     phone.bufferFrames = 96;

@@ -18,6 +18,8 @@ const PIECE_SAMPLES = 4096;
 const EARLY_SECONDS = 0.1;
 /** An echo that is found late may have passed for the player for this long. */
 const UNNOTICED_SECONDS = 2.5;
+/** A device's clock stamps waver by less than this, so more is drift. */
+const STAMP_WAVER = 1.5 * SAMPLES_PER_MS;
 const NO_MASK = new Float64Array(BANDS);
 
 /** Positions are samples on the tape, which holds the microphone's sound at the listening rate. */
@@ -37,6 +39,8 @@ class TakeListener implements Listener {
   private nextFrameAt = 0;
   /** The sample that came in as the output's clock read zero. */
   private zeroAt = 0;
+  /** Where a click was last found, and `zeroAt` at that time. */
+  private lastFound = { origin: 0, zeroAt: 0 };
   private settledSeconds = -Infinity;
 
   constructor(private readonly options: ListenerOptions) {
@@ -50,6 +54,7 @@ class TakeListener implements Listener {
     const { resampler, tape } = this;
     this.zeroAt = (this.samplesGiven / this.options.sampleRate - repSeconds) * RATE;
     this.samplesGiven += samples.length;
+    this.followStamps();
     for (let from = 0; from < samples.length; from += PIECE_SAMPLES) {
       const piece = samples.subarray(from, from + PIECE_SAMPLES);
       const room = tape.stretch(this.tapeEnd, this.tapeEnd + resampler.roomFor(piece.length));
@@ -70,9 +75,22 @@ class TakeListener implements Listener {
 
   /** The sample at which rep time zero is heard, if that is known. */
   private get origin(): number | null {
-    if (this.canceller) return this.canceller.origin;
+    if (this.canceller) return this.driftedOrigin ?? this.canceller.origin;
     const { latencyMs } = this.options;
     return latencyMs === null ? null : this.zeroAt + latencyMs * SAMPLES_PER_MS;
+  }
+
+  /** The echo's origin by the clock stamps, once they have drifted since a click was last found. */
+  private get driftedOrigin(): number | null {
+    const drift = this.zeroAt - this.lastFound.zeroAt;
+    return Math.abs(drift) > STAMP_WAVER ? this.lastFound.origin + drift : null;
+  }
+
+  /** A player who covers every sound hides the drift from the canceller, but not from the stamps. */
+  private followStamps(): void {
+    const { canceller, driftedOrigin: origin } = this;
+    if (!canceller || origin === null) return;
+    canceller.follow({ origin, hasMoved: Math.abs(origin - canceller.origin) > STAMP_WAVER });
   }
 
   private step(): void {
@@ -98,19 +116,18 @@ class TakeListener implements Listener {
     this.isCountingIn = false;
     if (found === 'unheard') return this.options.onCountIn?.(null);
     this.canceller = new EchoCanceller(finder.ownSound, found);
+    this.lastFound = { origin: found, zeroAt: this.zeroAt };
     this.options.onCountIn?.(Math.max(0, Math.round((found - this.zeroAt) / SAMPLES_PER_MS)));
   }
 
   private recheckEcho(finder: EchoFinder): void {
-    const { origin } = this;
+    const origin = this.canceller?.origin ?? this.origin;
     const found = origin === null ? null : finder.recheck(this.now, origin);
     if (!found) return;
-    if (!this.canceller) {
-      this.canceller = new EchoCanceller(finder.ownSound, found.origin);
-      this.presence.doubtSince(this.settledSeconds - UNNOTICED_SECONDS);
-    } else if (found.hasMoved) {
-      this.canceller.origin = found.origin;
-    }
+    this.lastFound = { origin: found.origin, zeroAt: this.zeroAt };
+    if (this.canceller) return this.canceller.follow(found);
+    this.canceller = new EchoCanceller(finder.ownSound, found.origin);
+    this.presence.doubtSince(this.settledSeconds - UNNOTICED_SECONDS);
   }
 
   /** The origin can move, but what has been heard never goes back. */

@@ -23,6 +23,12 @@ const MOST_RECHECK_CLICKS = 4;
 /** The echo has moved when under half of its evidence is within half a millisecond of its place. */
 const SAME_PLACE = 0.0005 * RATE;
 
+/** Where the echo is now, and whether that is away from where it was expected. */
+export interface Sighting {
+  origin: number;
+  hasMoved: boolean;
+}
+
 /**
  * Finds the app's own sound on the microphone's tape. It goes by the clicks, which no drum sounds
  * like. The answer is an **origin**: the sample at which rep time zero is heard.
@@ -70,7 +76,7 @@ export class EchoFinder {
    * Now and then, looks for a recent click near where it is expected. This notices a volume that
    * was turned up late, and a delay that jumped.
    */
-  recheck(end: number, expected: number): { origin: number; hasMoved: boolean } | null {
+  recheck(end: number, expected: number): Sighting | null {
     if (end < this.searchedTo + RECHECK_SECONDS * RATE) return null;
     this.searchedTo = end;
     const first = Math.round(expected) - PLACES / 2;

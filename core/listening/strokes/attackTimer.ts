@@ -1,3 +1,4 @@
+import type { Drum } from '../../music/types';
 import { evenEdges, measureBands, powerRatio, scaleBands } from '../signal/bands';
 import { emptySpectrum, type Spectrum } from '../signal/fft';
 import { BINS, HOP, restoreFrame } from '../signal/frames';
@@ -16,8 +17,11 @@ const FAINTEST_RING = powerRatio(-20);
 /** The search for the start ends with the loudest 6 ms. */
 const PEAK_SAMPLES = 96;
 const EARLIEST_PEAK_END = 2 * HOP;
-/** Sound this far under that peak is not yet the attack. */
-const NOT_YET = powerRatio(-20);
+/**
+ * Sound this far under that peak is not yet the attack: it may be what is left of the app's click.
+ * A mallet's attack swells, so it has to be caught lower.
+ */
+const NOT_YET_DB: Record<Drum, number> = { snare: -13, tenors: -13, bass: -20 };
 /** The fewest samples that give a stretch a loudness. */
 const LEAST_SAMPLES = 12;
 /** An eighth of a millisecond. */
@@ -27,7 +31,7 @@ const STRIDE = 2;
  * The sample that most likely splits a signal into a quiet stretch and a loud one.
  * `energy` is room for its running total, from zero.
  */
-function changePoint(signal: Float64Array, energy: Float64Array): number {
+function changePoint(signal: Float64Array, energy: Float64Array, notYetDb: number): number {
   let end = 0;
   let peak = 0;
   for (let i = 1, total = 0; i < energy.length; i++) {
@@ -39,7 +43,7 @@ function changePoint(signal: Float64Array, energy: Float64Array): number {
     }
   }
 
-  const floor = (NOT_YET * peak) / PEAK_SAMPLES;
+  const floor = (powerRatio(notYetDb) * peak) / PEAK_SAMPLES;
   let best = signal.length / 2;
   let leastCost = Infinity;
   for (let at = LEAST_SAMPLES; at < end - LEAST_SAMPLES; at += STRIDE) {
@@ -63,6 +67,8 @@ export class AttackTimer {
   private readonly signal = new Float64Array((FRAMES + 1) * HOP);
   private readonly energy = new Float64Array((FRAMES - 1) * HOP + 1);
 
+  constructor(private readonly drum: Drum) {}
+
   keep({ re, im }: Spectrum): void {
     const oldest = this.spectra[0];
     oldest.re.set(re);
@@ -81,7 +87,7 @@ export class AttackTimer {
       restoreFrame(filtered, signal, frame * HOP);
     }
     // The first and last hops have only one of their two frames.
-    return changePoint(signal.subarray(HOP, -HOP), this.energy) - REACH;
+    return changePoint(signal.subarray(HOP, -HOP), this.energy, NOT_YET_DB[this.drum]) - REACH;
   }
 
   private designFilter(): void {

@@ -25,7 +25,7 @@ const NO_RISE: Rise = { riseDb: 0, levelDb: -Infinity, overFloorDb: 0, clearestB
 /** Picks the strokes out of a stream of frames. */
 export class StrokeDetector {
   private readonly meter: RiseMeter;
-  private readonly timer = new AttackTimer();
+  private readonly timer: AttackTimer;
   private readonly powers = new Float64Array(BANDS);
   private frameAt = 0;
   private previous = NO_RISE;
@@ -40,6 +40,7 @@ export class StrokeDetector {
     private readonly onStroke: (stroke: Stroke) => void,
   ) {
     this.meter = new RiseMeter(drum);
+    this.timer = new AttackTimer(drum);
   }
 
   /** Every stroke before this sample has been reported. */
