@@ -26,6 +26,7 @@ const MUSIC = musicOf({ snare: [measureOf([1, 1, 1, 1])] });
 /** The count-in and each pass take two seconds. */
 const timeline = buildTimeline(MUSIC, setupOf(MUSIC, { tempo: 120 }));
 const ROUND_TRIP_MS = 75;
+const afterCountIn = (heard) => heard.filter((seconds) => seconds > timeline.startSeconds - 0.1);
 
 /** Starts a take in which the drummer plays every beat, dead in time unless told to wander. */
 async function playRep({ beats = 8, wanderSeconds = 0, ...request } = {}) {
@@ -51,7 +52,7 @@ async function playRep({ beats = 8, wanderSeconds = 0, ...request } = {}) {
         .filter((seconds) => seconds < take.heardSeconds())
         .map((seconds, i) => 1000 * Math.abs(heard[i] - seconds)),
     );
-  return { take, heard, onInterrupted, worstErrorMs };
+  return { take, played, heard, onInterrupted, worstErrorMs };
 }
 
 async function expectTrueRep() {
@@ -125,8 +126,7 @@ describe('stroke times on a phone', () => {
       phone.reset({ inputDrift: ppm / 1e6, output: SPEAKER, leak: 0.2 });
       const { heard, played } = await playRep({ beats: 2 * seconds, wanderSeconds });
       await phone.run(seconds + 3);
-      const afterCountIn = heard.filter((time) => time > 1.9);
-      expectTimes(afterCountIn, played, 3);
+      expectTimes(afterCountIn(heard), played, 3);
     },
   );
 
@@ -287,6 +287,61 @@ describe('latency', () => {
     phone.leak = 0.2;
     await expectTrueRep();
     expect([isOnSpeaker(useAudio.getState()), useAudio.getState().need]).toEqual([true, null]);
+  });
+
+  describe('on an output of unknown kind, when taps cover the count-in', () => {
+    const UNKNOWN = { id: 'Unknown', name: 'Unknown', category: 'AirPlay' };
+    const PLUGGED_IN = { ...UNKNOWN, id: 'Unknown, with headphones' };
+
+    /** No click of the count-in gets through. Later ones do, by `leak`. */
+    async function tappedRep(leak) {
+      phone.leak = 0;
+      const rep = await playRep({ beats: 2 });
+      phone.drum([0, 0.5, 1, 1.5]);
+      await phone.run(2.25);
+      phone.leak = leak;
+      await phone.run(3);
+      rep.take.stop();
+      return rep;
+    }
+
+    function expectScored({ onInterrupted, heard, played }) {
+      expect(onInterrupted).not.toHaveBeenCalled();
+      expectTimes(afterCountIn(heard).slice(0, played.length), played, 3);
+    }
+
+    function expectStopped({ onInterrupted, heard }) {
+      expect(onInterrupted.mock.calls).toEqual([['uncalibrated']]);
+      expect([heard, useAudio.getState().need]).toEqual([[], 'untappedCountIn']);
+    }
+
+    beforeEach(async () => {
+      phone.connect(UNKNOWN, { leak: 0.2, outputLatency: 0.11 });
+      await expectTrueRep();
+    });
+
+    it("stays the speaker's for as long as the take before was heard", async () => {
+      expectScored(await tappedRep(0.2));
+      expectScored(await tappedRep(0));
+      expectStopped(await tappedRep(0));
+    });
+
+    it("is not the speaker's once a count-in with no taps goes unheard", async () => {
+      phone.leak = 0;
+      const { onInterrupted } = await playRep({ beats: 0 });
+      await phone.run(3);
+      expect(onInterrupted.mock.calls).toEqual([['uncalibrated']]);
+      expect(useAudio.getState().need).toBe('headphonesNamed');
+      expectStopped(await tappedRep(0));
+    });
+
+    it("is only the headphones' once they are plugged in", async () => {
+      phone.connect(PLUGGED_IN, { outputLatency: 0.2 });
+      await phone.run(0.25);
+      expectStopped(await tappedRep(0));
+      await calibrate('taps', CLICKS);
+      expectScored(await tappedRep(0));
+    });
   });
 
   it('is suspected of a large steady lean on Bluetooth only', async () => {

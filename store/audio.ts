@@ -10,13 +10,13 @@ import { audibleRouteOf, latencyOf, routeOf, saveHeadphones, saveLatency } from 
 import { showMessage } from './messages';
 
 /** What the player must see to before scores can be trusted. */
-type AudioNeed = 'headphonesNamed' | 'calibration' | 'volume' | 'recheck';
+type AudioNeed = 'headphonesNamed' | 'calibration' | 'volume' | 'untappedCountIn' | 'recheck';
 
 interface Audio {
   /** As the last scored take found it. */
   microphone: Microphone;
   output: Output | null;
-  /** Whether the microphone heard the last count-in on this output. */
+  /** Whether the microphone heard the last count-in on this output, or a click after it. */
   isAudible: boolean;
   need: AudioNeed | null;
 }
@@ -64,7 +64,8 @@ export async function openAudio(wantsMicrophone: boolean): Promise<AudioSession 
 /** Stops any take, and gives back the microphone and the output. */
 export const releaseAudio = closeAudioSession;
 
-function needWithNoLatency(kind: RouteKind | undefined): AudioNeed {
+function needWithNoLatency(kind: RouteKind | undefined, wasTapped: boolean): AudioNeed {
+  if (wasTapped) return 'untappedCountIn';
   if (!kind) return 'headphonesNamed';
   return kind === 'speaker' ? 'volume' : 'calibration';
 }
@@ -86,14 +87,17 @@ export async function startTake(request: TakeRequest): Promise<Take | null> {
   }
 
   const audibleMs = latencyOf(audibleRouteOf(output));
+  const lastHeardMs = useAudio.getState().isAudible ? audibleMs : null;
   const take = runTake(session, request, {
-    storedMs,
-    expectedMs: (useAudio.getState().isAudible ? audibleMs : (storedMs ?? audibleMs)) ?? 0,
-    onCountIn(measuredMs) {
-      const isTimed = (measuredMs ?? storedMs) !== null;
+    storedMs: storedMs ?? lastHeardMs,
+    expectedMs: lastHeardMs ?? storedMs ?? audibleMs ?? 0,
+    onLateEcho: () => useAudio.setState({ isAudible: true }),
+    onCountIn(measuredMs, wasTapped) {
+      // Taps can cover a count-in, which then is no sign that the route has changed.
+      const isTimed = (measuredMs ?? storedMs) !== null || (wasTapped && lastHeardMs !== null);
       useAudio.setState({
         isAudible: measuredMs !== null,
-        need: isTimed ? null : needWithNoLatency(route?.kind),
+        need: isTimed ? null : needWithNoLatency(route?.kind, wasTapped),
       });
       if (measuredMs !== null) saveLatency(audibleRouteOf(output), measuredMs);
       if (isTimed) return;

@@ -29,6 +29,7 @@ class TakeListener implements Listener {
   private readonly spectrum = emptySpectrum(BINS);
   private readonly detector: StrokeDetector;
   private readonly presence = new Presence();
+  private readonly countInPresence = new Presence();
   private readonly finder: EchoFinder | null;
   private canceller: EchoCanceller | null = null;
   private isCountingIn: boolean;
@@ -94,12 +95,15 @@ class TakeListener implements Listener {
   }
 
   private step(): void {
-    const { finder, detector, spectrum } = this;
+    const { finder } = this;
     this.now += HOP;
     if (finder && this.isCountingIn) this.searchCountIn(finder);
     else if (finder) this.recheckEcho(finder);
-    if (this.isCountingIn) return;
+    if (!this.isCountingIn) this.detectStrokes();
+  }
 
+  private detectStrokes(): void {
+    const { detector, spectrum } = this;
     let at = Math.max(this.nextFrameAt, this.now - WAITING_SAMPLES);
     for (; at + FRAME <= this.now; at += HOP) {
       analyzeFrame(this.tape.stretch(at, at + FRAME), spectrum);
@@ -113,11 +117,15 @@ class TakeListener implements Listener {
   private searchCountIn(finder: EchoFinder): void {
     const found = finder.searchCountIn(this.now, this.zeroAt, this.origin);
     if (found === 'searching') return;
+    let latencyMs: number | null = null;
+    if (found !== 'unheard') {
+      this.canceller = new EchoCanceller(finder.ownSound, found);
+      this.lastFound = { origin: found, zeroAt: this.zeroAt };
+      latencyMs = Math.max(0, Math.round((found - this.zeroAt) / SAMPLES_PER_MS));
+    }
+    this.detectStrokes();
     this.isCountingIn = false;
-    if (found === 'unheard') return this.options.onCountIn?.(null);
-    this.canceller = new EchoCanceller(finder.ownSound, found);
-    this.lastFound = { origin: found, zeroAt: this.zeroAt };
-    this.options.onCountIn?.(Math.max(0, Math.round((found - this.zeroAt) / SAMPLES_PER_MS)));
+    this.options.onCountIn?.(latencyMs, this.countInPresence.hasDrummer);
   }
 
   private recheckEcho(finder: EchoFinder): void {
@@ -128,6 +136,7 @@ class TakeListener implements Listener {
     if (this.canceller) return this.canceller.follow(found);
     this.canceller = new EchoCanceller(finder.ownSound, found.origin);
     this.presence.doubtSince(this.settledSeconds - UNNOTICED_SECONDS);
+    this.options.onLateEcho?.();
   }
 
   /** The origin can move, but what has been heard never goes back. */
@@ -137,6 +146,9 @@ class TakeListener implements Listener {
   }
 
   private report(stroke: Stroke): void {
+    // The finger on Start is no tap.
+    if (this.isCountingIn && stroke.at > this.zeroAt)
+      this.countInPresence.count(stroke, stroke.at / RATE);
     if (this.origin === null) return;
     this.settleTo(stroke.at);
     const { ownSound, onStroke } = this.options;

@@ -26,8 +26,11 @@ export interface ListenerOptions {
   /**
    * With `ownSound`, called once by the count-in's end: the latency that it showed, or null if the
    * microphone didn't hear it. This also measures an earbud that is held to the microphone.
+   * A count-in that `wasTapped` may have been there, under the taps.
    */
-  onCountIn?: (latencyMs: number | null) => void;
+  onCountIn?: (latencyMs: number | null, wasTapped: boolean) => void;
+  /** Called if the microphone hears a click after it has missed the count-in. */
+  onLateEcho?: () => void;
 }
 
 export interface TakeVerdict {

@@ -1,5 +1,5 @@
 import { createListener } from '@/core/listening/listener';
-import type { TakeVerdict } from '@/core/listening/types';
+import type { ListenerOptions, TakeVerdict } from '@/core/listening/types';
 import { soundtrackOf } from '@/core/sound/soundtrack';
 import { passesDone } from '@/core/timeline/timeline';
 import { smoothClock, watchForStall } from './clocks';
@@ -7,13 +7,11 @@ import { startPlayback } from './scheduler';
 import { type AudioSession, interruptAudioSession } from './session';
 import type { Take, TakeRequest } from './take';
 
-interface TakeLatency {
+interface TakeLatency extends Pick<ListenerOptions, 'onCountIn' | 'onLateEcho'> {
   /** What strokes are timed with unless the count-in is heard. With neither, none is reported. */
   storedMs: number | null;
   /** What the playhead goes by until the count-in is over. */
   expectedMs: number;
-  /** The latency that the count-in showed, or null when the microphone didn't hear it. */
-  onCountIn: (measuredMs: number | null) => void;
 }
 
 /** Plays a take on an open session and, if it is scored and the microphone is on, listens to it. */
@@ -38,10 +36,11 @@ export function runTake(session: AudioSession, request: TakeRequest, latency: Ta
         // Also on headphones: they leak, and a cable or Bluetooth may lead to a loudspeaker.
         ownSound: { soundtrack, bank: sampler.bank, countInSeconds: timeline.startSeconds },
         onStroke: (repSeconds) => request.onStroke?.(repSeconds),
-        onCountIn(measuredMs) {
+        onLateEcho: latency.onLateEcho,
+        onCountIn(measuredMs, wasTapped) {
           latencyMs = measuredMs ?? latency.storedMs ?? latencyMs;
           // The answer may be to stop the take, which must wait until this block is through.
-          void Promise.resolve().then(() => verdict ?? latency.onCountIn(measuredMs));
+          void Promise.resolve().then(() => verdict ?? latency.onCountIn?.(measuredMs, wasTapped));
         },
       });
 

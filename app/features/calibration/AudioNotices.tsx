@@ -29,6 +29,15 @@ function useMostImportantNotice(advises: boolean): ReactElement | null {
       />
     );
   }
+  if (audio.need === 'untappedCountIn') {
+    return (
+      <Notice
+        kind="caution"
+        icon="metronome"
+        message="Start again, and let the count-in play once without tapping, so Tapoff can listen for it."
+      />
+    );
+  }
   if (audio.need === 'recheck') {
     return (
       <Notice
