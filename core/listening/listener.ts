@@ -18,8 +18,6 @@ const PIECE_SAMPLES = 4096;
 const EARLY_SECONDS = 0.1;
 /** An echo that is found late may have passed for the player for this long. */
 const UNNOTICED_SECONDS = 2.5;
-/** A device's clock stamps waver by less than this, so more is drift. */
-const STAMP_WAVER = 1.5 * SAMPLES_PER_MS;
 const NO_MASK = new Float64Array(BANDS);
 
 /** Positions are samples on the tape, which holds the microphone's sound at the listening rate. */
@@ -40,8 +38,6 @@ class TakeListener implements Listener {
   private nextFrameAt = 0;
   /** The sample that came in as the output's clock read zero. */
   private zeroAt = 0;
-  /** Where a click was last found, and `zeroAt` at that time. */
-  private lastFound = { origin: 0, zeroAt: 0 };
   private settledSeconds = -Infinity;
 
   constructor(private readonly options: ListenerOptions) {
@@ -55,7 +51,7 @@ class TakeListener implements Listener {
     const { resampler, tape } = this;
     this.zeroAt = (this.samplesGiven / this.options.sampleRate - repSeconds) * RATE;
     this.samplesGiven += samples.length;
-    this.followStamps();
+    this.canceller?.clock.followStamp(this.zeroAt, samples.length / this.options.sampleRate);
     for (let from = 0; from < samples.length; from += PIECE_SAMPLES) {
       const piece = samples.subarray(from, from + PIECE_SAMPLES);
       const room = tape.stretch(this.tapeEnd, this.tapeEnd + resampler.roomFor(piece.length));
@@ -76,22 +72,9 @@ class TakeListener implements Listener {
 
   /** The sample at which rep time zero is heard, if that is known. */
   private get origin(): number | null {
-    if (this.canceller) return this.driftedOrigin ?? this.canceller.origin;
+    if (this.canceller) return this.canceller.clock.strokeOrigin;
     const { latencyMs } = this.options;
     return latencyMs === null ? null : this.zeroAt + latencyMs * SAMPLES_PER_MS;
-  }
-
-  /** The echo's origin by the clock stamps, once they have drifted since a click was last found. */
-  private get driftedOrigin(): number | null {
-    const drift = this.zeroAt - this.lastFound.zeroAt;
-    return Math.abs(drift) > STAMP_WAVER ? this.lastFound.origin + drift : null;
-  }
-
-  /** A player who covers every sound hides the drift from the canceller, but not from the stamps. */
-  private followStamps(): void {
-    const { canceller, driftedOrigin: origin } = this;
-    if (!canceller || origin === null) return;
-    canceller.follow({ origin, hasMoved: Math.abs(origin - canceller.origin) > STAMP_WAVER });
   }
 
   private step(): void {
@@ -119,8 +102,7 @@ class TakeListener implements Listener {
     if (found === 'searching') return;
     let latencyMs: number | null = null;
     if (found !== 'unheard') {
-      this.canceller = new EchoCanceller(finder.ownSound, found);
-      this.lastFound = { origin: found, zeroAt: this.zeroAt };
+      this.canceller = new EchoCanceller(finder.ownSound, found, this.zeroAt);
       latencyMs = Math.max(0, Math.round((found - this.zeroAt) / SAMPLES_PER_MS));
     }
     this.detectStrokes();
@@ -129,12 +111,11 @@ class TakeListener implements Listener {
   }
 
   private recheckEcho(finder: EchoFinder): void {
-    const origin = this.canceller?.origin ?? this.origin;
+    const origin = this.canceller?.clock.origin ?? this.origin;
     const found = origin === null ? null : finder.recheck(this.now, origin);
     if (!found) return;
-    this.lastFound = { origin: found.origin, zeroAt: this.zeroAt };
-    if (this.canceller) return this.canceller.follow(found);
-    this.canceller = new EchoCanceller(finder.ownSound, found.origin);
+    if (this.canceller) return this.canceller.clock.followClick(found);
+    this.canceller = new EchoCanceller(finder.ownSound, found.origin, this.zeroAt);
     this.presence.doubtSince(this.settledSeconds - UNNOTICED_SECONDS);
     this.options.onLateEcho?.();
   }

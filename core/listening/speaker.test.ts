@@ -99,6 +99,12 @@ describe('a silent player on the speaker', () => {
     });
   });
 
+  test('makes none with the click off when the stamps step away from the echo', () => {
+    const rep = speakerRep({ clickLevel: 0, passes: 6 });
+    const stampError = (seconds) => (seconds > 3 ? 0.004 : 0);
+    expect(rep.listen(rep.air(rep.echo), { stampError }).strokes).toEqual([]);
+  });
+
   test('makes none from two seconds after the delay jumps', () => {
     const echo = long.echo.slice().copyWithin(3 * RATE, 3.02 * RATE);
     expect(long.listen(long.air(echo)).strokes.filter((seconds) => seconds > 5)).toEqual([]);

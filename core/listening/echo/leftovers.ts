@@ -20,6 +20,8 @@ const ATTACK_RISE = 2;
 const ATTACK_HOLD = 0.7;
 /** What a sound left is judged this long after its attack, when the first reflections are in. */
 const JUDGED_AFTER_FRAMES = 8;
+/** A sound that leaves less than this was cancelled, so it came when it was expected. */
+const CANCELLED_SHARE = powerRatio(-6);
 
 /** Learns how much of the app's sound outlives cancelling, as reverberation and distortion. */
 export class Leftovers {
@@ -30,6 +32,8 @@ export class Leftovers {
   private readonly leftPeaks = new Float64Array(BANDS);
   private heldPower = 0;
   private framesSinceAttack = Infinity;
+
+  constructor(private readonly onCancelled: () => void) {}
 
   /** A stroke also adds to what is `left`, so `stepUp`, from 0 to 1, says how far to believe more. */
   follow({ echoPowers, doubtPowers }: EchoPath, left: Float64Array, stepUp: number): void {
@@ -57,10 +61,13 @@ export class Leftovers {
 
   private learnShares(stepUp: number): void {
     const { shares, echoPeaks, leftPeaks } = this;
+    let excess = 0;
     for (let band = 0; band < BANDS; band++) {
       const change =
         clamp(leftPeaks[band] / echoPeaks[band], LEAST_SHARE, MOST_SHARE) / shares[band];
       shares[band] *= change ** (change < 1 ? STEP_DOWN : stepUp);
+      excess += leftPeaks[band] - CANCELLED_SHARE * echoPeaks[band];
     }
+    if (excess < 0) this.onCancelled();
   }
 }

@@ -11,7 +11,10 @@ export function unisonTimeline(values, setup) {
 }
 
 /** Feeds a take in blocks of the given sizes, in turn. */
-export function listen(samples, { blockSizes = [512], startSeconds = 0, ...options } = {}) {
+export function listen(
+  samples,
+  { blockSizes = [512], startSeconds = 0, stampError = (_) => 0, ...options } = {},
+) {
   const { sampleRate = RATE } = options;
   const heard = { strokes: [], reportedAt: [], heardBefore: [], countIns: [] };
   let given = 0;
@@ -32,7 +35,10 @@ export function listen(samples, { blockSizes = [512], startSeconds = 0, ...optio
   for (let i = 0; given < samples.length; i++) {
     const from = given;
     given += blockSizes[i % blockSizes.length];
-    listener.hear(samples.subarray(from, given), startSeconds + from / sampleRate);
+    listener.hear(
+      samples.subarray(from, given),
+      startSeconds + from / sampleRate + stampError(from / sampleRate),
+    );
     heardSeconds = listener.heardSeconds();
   }
   return { ...heard, heardSeconds, ...listener.finish() };
