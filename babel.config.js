@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Leaves Paper's unused components out of the bundle.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Leaves Paper's unused components out of the bundle.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest can't run `import()`.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };
