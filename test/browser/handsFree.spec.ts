@@ -53,9 +53,9 @@ test('bass split: one drum is scored, and the rest plays around it', async ({ pa
   await playAndStop(page, drummer, secondDrum);
   expect(await readResult(page)).toMatchObject({ scorePct: 100, hits: 2, missed: 0, extra: 0 });
   const [sounds] = await drummer.heard();
-  expect(sounds.map(({ sample }) => sample)).toEqual(
-    expect.arrayContaining(['bass1', 'bass3', 'bass4', 'bass5']),
-  );
+  const split = sounds.map(({ sample }) => sample).filter((sample) => sample.startsWith('bass'));
+  // A line of five takes every other one of the ten recorded drums.
+  expect(split.slice(0, 8)).toEqual([1, 2, 3, 4, 5, 4, 3, 2].map((drum) => `bass${2 * drum}`));
 
   await button(page, 'Back').click();
   await expect(radio(page, '2')).toBeChecked();
