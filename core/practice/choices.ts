@@ -3,7 +3,7 @@ import { clampTempo } from '../music/tempo';
 import type { Drum, Music } from '../music/types';
 import { fitLoop, wholePiece } from '../timeline/loop';
 import type { Loop, RepSetup } from '../timeline/types';
-import { carryTempo, countedTempo } from '../timeline/writtenTempo';
+import { carryTempo, countedTempos } from '../timeline/writtenTempo';
 
 /** A tempo with the measure that it was chosen at, so that moving the loop and back restores it. */
 export interface PlacedTempo {
@@ -47,7 +47,7 @@ export function setupFrom(music: Music, choices: Choices, usual: Usual): PieceSe
   const { bassDrum = usual.bassDrum } = choices;
   const hasThatDrum = part.drum === 'bass' && bassDrum !== null && bassDrum <= kitSize(part);
 
-  const written = { tempo: countedTempo(music, 0), measureIndex: 0 };
+  const written = { tempo: countedTempos(music)(0), measureIndex: 0 };
   const atLoop = ({ tempo, measureIndex }: PlacedTempo): number =>
     carryTempo(music, tempo, Math.min(measureIndex, count - 1), loop.start - 1);
   const tempo = atLoop(choices.tempo ?? written);

@@ -69,10 +69,10 @@ export function writtenTempo(music: Music): WrittenTempo {
   };
 }
 
-/** The written tempo at the start of a measure, in the beat that a drummer counts there. */
-export function countedTempo(music: Music, measureIndex: number): number {
-  const unit = tempoUnit(music.parts[0].measures[measureIndex].timeSig);
-  return writtenTempo(music).quarterBpmAt(measureIndex, 0) / unit;
+/** The written tempo at the start of any measure, in the beat that a drummer counts there. */
+export function countedTempos(music: Music): (measureIndex: number) => number {
+  const { quarterBpmAt } = writtenTempo(music);
+  return (index) => quarterBpmAt(index, 0) / tempoUnit(music.parts[0].measures[index].timeSig);
 }
 
 /** The tempo that keeps the same share of the written one when the loop's start moves. */
@@ -82,5 +82,7 @@ export function carryTempo(
   fromIndex: number,
   toIndex: number,
 ): number {
-  return clampTempo((tempo * countedTempo(music, toIndex)) / countedTempo(music, fromIndex));
+  if (fromIndex === toIndex) return clampTempo(tempo);
+  const writtenAt = countedTempos(music);
+  return clampTempo((tempo * writtenAt(toIndex)) / writtenAt(fromIndex));
 }
