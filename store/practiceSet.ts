@@ -20,7 +20,8 @@ export type SetEnding = 'finished' | 'stopped' | 'sticksDown' | Interruption;
 export interface ScoredRep {
   timeline: Timeline;
   result: RepResult;
-  findings: Finding[];
+  /** Bluetooth's delay may have wandered, so the lean is not held against the player. */
+  isLeanSuspect: boolean;
 }
 
 export interface SetOutcome {
@@ -45,11 +46,13 @@ const WATCH_EVERY_MS = 50;
 function scoreAndKeep(request: SetRequest, onsets: number[], heardSeconds: number): ScoredRep {
   const { pieceId, timeline } = request;
   const result = scoreRep(timeline, onsets, heardSeconds);
-  if (result.uncounted) return { timeline, result, findings: [] };
+  if (result.uncounted) return { timeline, result, isLeanSuspect: false };
   void keepReps(playedRep(pieceId, timeline, result));
-  const isLeanSuspect = suspectLatency(result);
-  const fair = findings(timeline, result).filter(({ kind }) => !(isLeanSuspect && kind === 'lean'));
-  return { timeline, result, findings: fair };
+  return { timeline, result, isLeanSuspect: suspectLatency(result) };
+}
+
+export function fairFindings({ timeline, result, isLeanSuspect }: ScoredRep): Finding[] {
+  return findings(timeline, result).filter(({ kind }) => !(isLeanSuspect && kind === 'lean'));
 }
 
 /** Plays, marks and scores one rep, until it ends or `signal` stops it. Null when it can't start. */

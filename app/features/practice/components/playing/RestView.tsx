@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { Ladder } from '@/core/practice/ladder';
 import { stopRun } from '@/store/practiceRun';
-import type { ScoredRep } from '@/store/practiceSet';
+import { fairFindings, type ScoredRep } from '@/store/practiceSet';
 import { font, space } from '@/theme';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 
@@ -20,7 +20,9 @@ const NEXT_WORDS: Partial<Record<Ladder['move'], string>> = {
 };
 
 /** The breath between two sets: the result in figures that read from across the room. */
-export function RestView({ rep: { timeline, result, findings }, ladder }: Props): ReactElement {
+export function RestView({ rep, ladder }: Props): ReactElement {
+  const { timeline, result } = rep;
+  const findings = useMemo(() => fairFindings(rep), [rep]);
   const { width, height } = useWindowDimensions();
   const isLandscape = useIsLandscape();
   const fontSize = 0.44 * Math.min(isLandscape ? width / 2 : width, height);

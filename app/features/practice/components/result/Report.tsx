@@ -1,6 +1,5 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Notice } from '@/components/ui/Notice';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { measureLabels } from '@/core/music/measureLabels';
@@ -12,9 +11,8 @@ import type { Progress } from '@/store/progress';
 import { COLUMN_WIDTH, space } from '@/theme';
 import { useSpacePx } from '../../hooks/useSpacePx';
 import { PAGE_MARGIN } from '../page/Paper';
-import { ErrorPlot } from './ErrorPlot';
+import { Analysis } from './Analysis';
 import { MarkedLine } from './MarkedLine';
-import { MeasureStrip } from './MeasureStrip';
 import { Milestones } from './Milestones';
 import { Summary } from './Summary';
 
@@ -27,18 +25,19 @@ interface Props {
 
 /** The figures, what to fix, and then the music with its marks. */
 export function Report({ rep, progressAtStart, widthPx, notices }: Props): ReactElement {
-  const { timeline, result, findings } = rep;
+  const { timeline, result } = rep;
   const { loop, tempo } = timeline.setup;
   const [pass, setPass] = useState(result.passes);
   const spacePx = useSpacePx(widthPx);
   const labels = useMemo(() => measureLabels(timeline.part.measures), [timeline]);
-  const { page } = useMemo(
-    () => loopPage(timeline, { widthPx, heightPx: Infinity }, spacePx),
-    [timeline, widthPx, spacePx],
+  // The score is drawn first: the rest takes longer, the longer the rep was.
+  const showsDetail = useDeferredValue(true, false);
+  const page = useMemo(
+    () => (showsDetail ? loopPage(timeline, { widthPx, heightPx: Infinity }, spacePx).page : null),
+    [showsDetail, timeline, widthPx, spacePx],
   );
   const columnPx = Math.min(COLUMN_WIDTH, widthPx + 2 * (PAGE_MARGIN - space.md));
   const passes = plural(result.passes, 'pass', 'passes');
-  const hasFreeStrokes = timeline.strokes.some(({ free }) => free);
 
   const figures = (
     <>
@@ -47,16 +46,8 @@ export function Report({ rep, progressAtStart, widthPx, notices }: Props): React
         <Text tone="textMuted">{`${passes} of ${loopName(labels, loop)} at ${tempo} BPM`}</Text>
         <Summary result={result} />
         <Milestones since={progressAtStart} />
-        {findings.map(({ text }) => (
-          <Notice key={text} kind="caution" icon="bullhorn-outline" message={text} />
-        ))}
-        <MeasureStrip measures={result.measures} labels={labels} widthPx={columnPx} />
-        <ErrorPlot rep={rep} widthPx={columnPx} />
-        <Text variant="bodySmall" tone="textMuted">
-          Only timing is scored: not sticking, accents or dynamics.
-          {hasFreeStrokes && ' Gray rings are strokes too fast to hear apart, which are free.'}
-        </Text>
-        {result.passes > 1 && (
+        {showsDetail && <Analysis rep={rep} labels={labels} widthPx={columnPx} />}
+        {showsDetail && result.passes > 1 && (
           <Stepper
             label="Marks of pass"
             value={pass}
@@ -70,15 +61,17 @@ export function Report({ rep, progressAtStart, widthPx, notices }: Props): React
   );
   return (
     <FlatList
-      data={page.lines}
+      data={page?.lines}
       keyExtractor={({ firstIndex }) => String(firstIndex)}
       ListHeaderComponent={figures}
       initialNumToRender={1}
       maxToRenderPerBatch={2}
       windowSize={3}
-      renderItem={({ index }) => (
-        <MarkedLine rep={rep} pass={pass - 1} page={page} lineIndex={index} spacePx={spacePx} />
-      )}
+      renderItem={({ index }) =>
+        page && (
+          <MarkedLine rep={rep} pass={pass - 1} page={page} lineIndex={index} spacePx={spacePx} />
+        )
+      }
     />
   );
 }
