@@ -20,14 +20,14 @@ beforeEach(() => jest.useFakeTimers());
 
 test("a guest's pieces, reps and settings move once, even if the move runs twice", async () => {
   const app = await guestWithWork({ isUnder13: false });
-  await app.signInWithCode('sam', 'code');
+  await app.signInWithCode('player', 'code');
   expect(app.useSession.getState().isMoveOffered).toBe(true);
   jest.spyOn(app.disk, 'removeAll').mockRejectedValueOnce(new Error('cut short'));
   await expect(app.answerMoveOffer(true)).rejects.toThrow('cut short');
   await app.answerMoveOffer(true);
 
   expect(seenIn(app)).toEqual([['Test'], 22, 2]);
-  expect(app.useLibrary.getState().pieces[0].ownerId).toBe('sam');
+  expect(app.useLibrary.getState().pieces[0].ownerId).toBe('player');
   expect(app.useSync.getState()).toMatchObject({ unsentReps: 1, unsentPieces: 1 });
   await app.signOut();
   expect(seenIn(app)).toEqual([[], 0, 1]);
@@ -36,7 +36,7 @@ test("a guest's pieces, reps and settings move once, even if the move runs twice
 test('the work of a guest under 13 is never offered to an account', async () => {
   const app = await guestWithWork({ isUnder13: true });
   await app.practiceAsGuest(false);
-  await app.signInWithCode('sam', 'code');
+  await app.signInWithCode('player', 'code');
   expect(app.useSession.getState().isMoveOffered).toBe(false);
   expect(seenIn(app)).toEqual([[], 0, 1]);
   expect(app.useDeviceSize.getState().size).toBe(3);
@@ -51,13 +51,13 @@ test('a sign-in that is answered after Cancel signs nobody in', async () => {
     app.cancelSignIn();
     return signInWithCode(email);
   };
-  await app.signInWithCode('sam', 'code');
+  await app.signInWithCode('player', 'code');
   expect([app.useSession.getState().isGuest, app.firebase.auth.currentUser]).toEqual([true, null]);
 });
 
 test('a rep is sent without a fetch, and again by itself after a failure', async () => {
   const app = await startApp();
-  await app.signInWithCode('sam', 'code');
+  await app.signInWithCode('player', 'code');
   const { sendChanges, fetchChanges } = app.firebase;
   sendChanges.mockRejectedValueOnce(Object.assign(new Error(), { code: 'unavailable' }));
   await app.saveRep(SHORT_REP);
@@ -70,7 +70,7 @@ test('a rep is sent without a fetch, and again by itself after a failure', async
 
 test("when Firebase has lost the sign-in, the account's data still opens and nothing is sent", async () => {
   const before = await startApp();
-  await before.signInWithCode('sam', 'code');
+  await before.signInWithCode('player', 'code');
   await before.addPiece(MUSIC);
   const app = await startApp(before.disk.texts);
   await jest.advanceTimersByTimeAsync(60_000);

@@ -14,8 +14,8 @@ beforeEach(() => jest.useFakeTimers({ now: WEDNESDAY }));
 test('a device saved in format 1 opens', async () => {
   const app = await startApp(sampleDisk());
   expect(app.useSession.getState()).toMatchObject({
-    userId: 'sam',
-    profile: { displayName: 'Sam', primaryDrum: 'tenors', state: 'TX', tempoStep: 4 },
+    userId: 'player',
+    profile: { displayName: 'Test Player', primaryDrum: 'tenors', state: 'TX', tempoStep: 4 },
   });
   const [{ id }] = app.useLibrary.getState().pieces;
   expect(await app.loadPiece(id)).toMatchObject({ ...MUSIC, visibility: 'public' });

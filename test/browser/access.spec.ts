@@ -47,8 +47,8 @@ test('every screen passes axe in light and dark, and has 44-point controls', asy
   await visit([/^Options for/, 'Share settings'], 'Who can see it');
   await page.getByRole('radio', { name: 'Public' }).click();
   await visit(['Make public'], 'This piece is public.');
-  await visit(['Back', 'Browse'], 'Shared by Sam');
-  await visit([/Shared by Sam/], '1 measure');
+  await visit(['Back', 'Browse'], 'Shared by Test Player');
+  await visit([/Shared by Test Player/], '1 measure');
 
   await visit(['Back', 'Lines'], 'No line yet');
   await button(page, 'Create a line').click();

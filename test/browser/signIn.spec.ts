@@ -41,12 +41,12 @@ test('the emailed link signs in its own tab and the one that asked', async ({ pa
   await button(opened, 'Start practicing').click();
   await expect(opened.getByText('Enter a name.')).toBeVisible();
   expect(opened.url()).not.toContain('oobCode');
-  await setUpProfile(opened, { name: 'Riley' });
+  await setUpProfile(opened, { name: 'Tenor Test' });
   await expect(tab(opened, 'Home')).toBeVisible();
   await opened.close();
 
   await syncFully(page);
-  await expect(page.getByText('Riley', { exact: true })).toBeVisible();
+  await expect(page.getByText('Tenor Test', { exact: true })).toBeVisible();
 });
 
 test('sign-in can be cancelled, and gives the reason for a refusal', async ({ page }) => {

@@ -27,7 +27,7 @@ export async function signIn(page: Page, email: string): Promise<void> {
 
 export async function setUpProfile(
   page: Page,
-  { name = 'Sam', drum = 'Snare', state = 'Texas' } = {},
+  { name = 'Test Player', drum = 'Snare', state = 'Texas' } = {},
 ): Promise<void> {
   await page.getByLabel('Display name').fill(name);
   await page.getByRole('radio', { name: drum }).click();
