@@ -3,6 +3,7 @@ import { type SharedValue, useFrameCallback, useSharedValue } from 'react-native
 import type { Take } from '@/services/audio/take';
 
 export const RESYNC_EVERY_MS = 100;
+const CHECK_EVERY_MS = 20;
 
 function offsetFromWallClock(take: Take): number {
   return take.playedSeconds() - Date.now() / 1000;
@@ -20,12 +21,10 @@ export function useTakeClock(take: Take): SharedValue<number> {
   return seconds;
 }
 
-function onEachFrame(listener: () => void): () => void {
-  let frame = requestAnimationFrame(function tick() {
-    frame = requestAnimationFrame(tick);
-    listener();
-  });
-  return () => cancelAnimationFrame(frame);
+/** Asking for frames instead would make a browser redo its styles and layers for each one. */
+function keepChecking(listener: () => void): () => void {
+  const timer = setInterval(listener, CHECK_EVERY_MS);
+  return () => clearInterval(timer);
 }
 
 /** Something that changes now and then during a take. It renders only when it does. */
@@ -33,5 +32,5 @@ export function useTakeValue<Value extends number | string>(
   take: Take,
   valueAt: (repSeconds: number) => Value,
 ): Value {
-  return useSyncExternalStore(onEachFrame, () => valueAt(take.playedSeconds()));
+  return useSyncExternalStore(keepChecking, () => valueAt(take.playedSeconds()));
 }
