@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { measureLabels } from '@/core/music/measureLabels';
 import { loopPage } from '@/core/practice/loopPage';
 import { plural } from '@/core/plural';
-import { loopName } from '@/core/timeline/loop';
+import { isWholePiece, loopName } from '@/core/timeline/loop';
 import type { ScoredRep } from '@/store/practiceSet';
 import type { Progress } from '@/store/progress';
 import { COLUMN_WIDTH, space } from '@/theme';
@@ -38,12 +38,13 @@ export function Report({ rep, progressAtStart, widthPx, notices }: Props): React
   );
   const columnPx = Math.min(COLUMN_WIDTH, widthPx + 2 * (PAGE_MARGIN - space.md));
   const passes = plural(result.passes, 'pass', 'passes');
+  const played = isWholePiece(loop, labels.length) ? 'the whole piece' : loopName(labels, loop);
 
   const figures = (
     <>
       {notices}
       <View style={[styles.figures, { width: columnPx }]}>
-        <Text tone="textMuted">{`${passes} of ${loopName(labels, loop)} at ${tempo} BPM`}</Text>
+        <Text tone="textMuted">{`${passes} of ${played} at ${tempo} BPM`}</Text>
         <Summary result={result} />
         <Milestones since={progressAtStart} />
         {showsDetail && <Analysis rep={rep} labels={labels} widthPx={columnPx} />}
