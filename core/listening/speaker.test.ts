@@ -1,8 +1,10 @@
 import { resampled } from '@/dev/cli/wav';
+import { bookPiece } from '../book/book';
+import { setupOf } from '../music/testing/build';
 import { DEFAULT_MIX } from '../sound/mix';
 import { renderWhole } from '../sound/render';
 import { soundtrackOf } from '../sound/soundtrack';
-import { passStart } from '../timeline/timeline';
+import { buildTimeline, passStart } from '../timeline/timeline';
 import { add, BANK, chance, drum, hiss, inRoom, RATE, throughLoudspeaker } from './testing/air';
 import { expectTimes, listen, unisonTimeline } from './testing/listen';
 
@@ -148,4 +150,25 @@ describe('soft taps on top of a unison line', () => {
     const drifted = written.map((stroke) => ({ ...stroke, seconds: stroke.seconds * 1.00015 }));
     expectTimes(rep.listen(rep.air(rep.echo, drifted)).strokes, written);
   });
+});
+
+test("in a very quiet room, the end of the line's ring is no stroke", () => {
+  const piece = bookPiece('book-accent-tap');
+  const timeline = buildTimeline(piece, setupOf(piece, { tempo: 120 }));
+  const { startSeconds } = timeline;
+  const soundtrack = soundtrackOf(timeline, DEFAULT_MIX, 1);
+  const next = chance(5);
+  const played = timeline.strokes.map(({ seconds }) => ({
+    seconds: startSeconds + seconds + 0.01 * next(),
+    sample: 'snareRim',
+  }));
+  const room = hiss(passStart(timeline, 1), 0.0001);
+  const air = drum(add(room, renderWhole(soundtrack, BANK), 0.09, 0.25), played, 0.09);
+  const ownSound = { soundtrack, bank: BANK, countInSeconds: startSeconds };
+  const { strokes } = listen(air, { ownSound, latencyMs: null });
+  expectTimes(
+    strokes.filter((seconds) => seconds > startSeconds - 0.1),
+    played,
+    3,
+  );
 });

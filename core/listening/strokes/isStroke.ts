@@ -19,11 +19,13 @@ const RISE_PER_SOFTER_DB = 0.05;
 /** An attack this much softer than the playing is the room, unless it is far above the noise. */
 const MOST_SOFTER_DB = 23;
 const FAR_OVER_FLOOR_DB = 30;
+/** No hand plays this far under its own accents, however quiet the room. */
+const UNPLAYABLY_SOFTER_DB = 35;
 
 /** `softerDb` is how far the attack is under the recent accents. */
 export function isStroke(drum: Drum, rise: Rise, softerDb: number, restSeconds: number): boolean {
   const { riseDb, overFloorDb, clearestBandDb } = rise;
-  if (clearestBandDb < LEAST_OVER_FLOOR_DB) return false;
+  if (clearestBandDb < LEAST_OVER_FLOOR_DB || softerDb > UNPLAYABLY_SOFTER_DB) return false;
   if (softerDb > MOST_SOFTER_DB && overFloorDb < FAR_OVER_FLOOR_DB) return false;
   const sharpDb =
     SHARP_RISE_DB - SHARPNESS_PER_DB * Math.max(0, overFloorDb - BARELY_OVER_FLOOR_DB);
