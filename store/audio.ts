@@ -10,7 +10,8 @@ import { audibleRouteOf, latencyOf, routeOf, saveHeadphones, saveLatency } from 
 import { showMessage } from './messages';
 
 /** What the player must see to before scores can be trusted. */
-type AudioNeed = 'headphonesNamed' | 'calibration' | 'volume' | 'untappedCountIn' | 'recheck';
+export type AudioNeed =
+  'headphonesNamed' | 'calibration' | 'volume' | 'untappedCountIn' | 'recheck';
 
 interface Audio {
   /** As the last scored take found it. */
@@ -31,6 +32,10 @@ export const useAudio = create<Audio>(() => ({
   isAudible: false,
   need: null,
 }));
+
+export function isDeaf(microphone: Microphone): microphone is 'denied' | 'unavailable' {
+  return microphone === 'denied' || microphone === 'unavailable';
+}
 
 export function isOnSpeaker({ output, isAudible }: Audio): boolean {
   return output?.kind ? output.kind === 'speaker' : isAudible;

@@ -1,9 +1,10 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { engraveLine, layOutPage } from '@/core/engraving';
-import { measureLabels, rangeText } from '@/core/music/measureLabels';
+import { measureLabels } from '@/core/music/measureLabels';
 import type { Part } from '@/core/music/types';
 import { StaffLine } from './StaffLine';
+import { loopName, wholePiece } from '@/core/timeline/loop';
 
 interface Props {
   part: Part;
@@ -17,8 +18,7 @@ const SPACE_PX = 6.5;
 function describe({ part, firstIndex, lastIndex }: Props): string {
   const labels = measureLabels(part.measures).slice(firstIndex, lastIndex + 1);
   if (labels.length === 0) return `${part.name} notation`;
-  const range = rangeText(labels[0], labels[labels.length - 1]);
-  return `${part.name} notation, ${labels.length > 1 ? 'measures' : 'measure'} ${range}`;
+  return `${part.name} notation, ${loopName(labels, wholePiece(labels.length))}`;
 }
 
 /** A few measures, as wide as their container. Every line is drawn at once. */

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
-import { DRUM_NAMES } from '@/core/music/kit';
-import { type Drum, DRUMS } from '@/core/music/types';
-import { type Choice, Segmented } from './Segmented';
+import { type Drum } from '@/core/music/types';
+import { Segmented } from './Segmented';
+import { DRUM_CHOICES } from './drumChoices';
 
-const CHOICES: Choice<Drum | undefined>[] = [
-  { value: undefined, label: 'All' },
-  ...DRUMS.map((drum) => ({ value: drum, label: DRUM_NAMES[drum] })),
-];
+const CHOICES = [{ value: undefined, label: 'All' }, ...DRUM_CHOICES];
 
 interface Props {
   /** Undefined for all drums. */

@@ -3,9 +3,17 @@ import { type ReactElement, useEffect } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useStack } from '@/app/navigation/routes';
 import { Notice } from '@/components/ui/Notice';
-import { dismissAudioNeed, isOnSpeaker, useAudio, warmUpAudio } from '@/store/audio';
+import {
+  type AudioNeed,
+  dismissAudioNeed,
+  isDeaf,
+  isOnSpeaker,
+  useAudio,
+  warmUpAudio,
+} from '@/store/audio';
 import { HeadphonesSheet } from './components/HeadphonesSheet';
 import { MicrophoneNotice } from './components/MicrophoneNotice';
+import type { IconName } from '@/components/ui/Icon';
 
 interface Props {
   /** False where something else needs the room more than a word about headphones. */
@@ -14,39 +22,28 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+const CAUTIONS: Partial<Record<AudioNeed, { icon: IconName; message: string }>> = {
+  volume: {
+    icon: 'volume-plus',
+    message: "The microphone didn't hear the count-in. Turn the volume up and start again.",
+  },
+  untappedCountIn: {
+    icon: 'metronome',
+    message:
+      'Start again, and let the count-in play once without tapping, so Tapoff can listen for it.',
+  },
+  recheck: { icon: 'bluetooth-audio', message: 'Your Bluetooth delay may have shifted.' },
+};
+
 function useMostImportantNotice(advises: boolean): ReactElement | null {
   const stack = useStack();
   const audio = useAudio();
-  if (audio.microphone === 'denied' || audio.microphone === 'unavailable') {
-    return <MicrophoneNotice microphone={audio.microphone} />;
-  }
-  if (audio.need === 'volume') {
-    return (
-      <Notice
-        kind="caution"
-        icon="volume-plus"
-        message="The microphone didn't hear the count-in. Turn the volume up and start again."
-      />
-    );
-  }
-  if (audio.need === 'untappedCountIn') {
-    return (
-      <Notice
-        kind="caution"
-        icon="metronome"
-        message="Start again, and let the count-in play once without tapping, so Tapoff can listen for it."
-      />
-    );
-  }
-  if (audio.need === 'recheck') {
-    return (
-      <Notice
-        kind="caution"
-        icon="bluetooth-audio"
-        message="Your Bluetooth delay may have shifted."
-        action={{ label: 'Recheck', onPress: () => stack.navigate('Calibration') }}
-      />
-    );
+  const { microphone, need } = audio;
+  if (isDeaf(microphone)) return <MicrophoneNotice microphone={microphone} />;
+  const caution = need && CAUTIONS[need];
+  if (caution) {
+    const recheck = { label: 'Recheck', onPress: () => stack.navigate('Calibration') };
+    return <Notice kind="caution" {...caution} action={need === 'recheck' ? recheck : undefined} />;
   }
   return advises && isOnSpeaker(audio) ? (
     <Notice icon="headphones-off" message="No headphones. They give the truest score." />

@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { type Choice, Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import type { RouteKind } from '@/services/audio/outputs';
-import { useAudio, warmUpAudio } from '@/store/audio';
+import { isDeaf, useAudio, warmUpAudio } from '@/store/audio';
 import {
   type CalibrationMethod,
   leaveCalibration,
@@ -59,9 +59,7 @@ export function CalibrationScreen({ navigation }: ScreenProps<'Calibration'>): R
     <Button kind="secondary" icon="stop" label="Stop the test" onPress={monitorMicrophone} />
   ) : (
     <>
-      {(microphone === 'denied' || microphone === 'unavailable') && (
-        <MicrophoneNotice microphone={microphone} />
-      )}
+      {isDeaf(microphone) && <MicrophoneNotice microphone={microphone} />}
       {outcome && <OutcomeNotice outcome={outcome} />}
       {isDone && <Button label="Done" onPress={navigation.goBack} />}
       <Button

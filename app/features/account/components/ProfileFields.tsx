@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-import { Field } from '@/components/ui/Field';
-import { Segmented } from '@/components/ui/Segmented';
 import { Select } from '@/components/ui/Select';
 import { STATE_CODES, STATE_NAMES } from '@/core/cloud/states';
 import type { Profile } from '@/core/cloud/users';
-import { DRUM_NAMES } from '@/core/music/kit';
-import { DRUMS } from '@/core/music/types';
+import { SegmentedField } from '@/components/ui/SegmentedField';
+import { DRUM_CHOICES } from '@/components/ui/drumChoices';
 
 const NO_STATE = 'none';
-const DRUM_CHOICES = DRUMS.map((drum) => ({ value: drum, label: DRUM_NAMES[drum] }));
 const STATE_CHOICES = [
   { value: NO_STATE, label: 'No state' } as const,
   ...STATE_CODES.map((state) => ({ value: state, label: STATE_NAMES[state] })),
@@ -20,11 +17,7 @@ interface Props<Name extends keyof Profile> {
 }
 
 export function DrumField(props: Props<'primaryDrum'>): ReactElement {
-  return (
-    <Field label="Your drum">
-      <Segmented label="Your drum" choices={DRUM_CHOICES} {...props} />
-    </Field>
-  );
+  return <SegmentedField label="Your drum" choices={DRUM_CHOICES} {...props} />;
 }
 
 export function StateField({ value, onChange }: Props<'state'>): ReactElement {

@@ -7,7 +7,8 @@ import { Text } from '@/components/ui/Text';
 import type { MeasureLabel } from '@/core/music/measureLabels';
 import { isClean } from '@/core/progress/clean';
 import type { Rep } from '@/core/progress/rep';
-import { dayText, loopTitle } from '../words';
+import { dayText } from '@/components/ui/dayText';
+import { loopTitle } from '../loopTitle';
 
 interface Props {
   reps: Rep[];

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import type { MeasureLabel } from '@/core/music/measureLabels';
 import type { BestTempo } from '@/core/progress/bests';
 import type { Loop } from '@/core/timeline/types';
-import { loopTitle } from '../words';
+import { loopTitle } from '../loopTitle';
 
 interface Props {
   bests: BestTempo[];

@@ -8,7 +8,7 @@ import { highlights } from '@/core/progress/history';
 import type { Rep } from '@/core/progress/rep';
 import { plural } from '@/core/plural';
 import { space } from '@/theme';
-import { dayText } from '../words';
+import { dayText } from '@/components/ui/dayText';
 import { MARK_RADIUS, RepMark } from './RepMark';
 import { RepPlot } from './RepPlot';
 

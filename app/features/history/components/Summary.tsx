@@ -4,7 +4,8 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Rep } from '@/core/progress/rep';
 import { plural } from '@/core/plural';
-import { radius, space, usePalette } from '@/theme';
+import { space } from '@/theme';
+import { TempoBadge } from '@/components/ui/TempoBadge';
 
 interface Props {
   title: string;
@@ -15,7 +16,6 @@ interface Props {
 }
 
 export function Summary({ title, seatName, reps, best }: Props): ReactElement {
-  const palette = usePalette();
   return (
     <Card>
       <View style={styles.row}>
@@ -25,21 +25,7 @@ export function Summary({ title, seatName, reps, best }: Props): ReactElement {
           </Text>
           <Text tone="textMuted">{`${seatName} · ${plural(reps.length, 'rep')}`}</Text>
         </View>
-        {best !== null && (
-          <View
-            accessible
-            role="img"
-            aria-label={`Best clean tempo ${best}`}
-            style={[styles.best, { backgroundColor: palette.brassSoft }]}
-          >
-            <Text variant="headlineLarge" tone="brassText">
-              {best}
-            </Text>
-            <Text variant="bodySmall" tone="brassText">
-              best clean BPM
-            </Text>
-          </View>
-        )}
+        {best !== null && <TempoBadge tempo={best} large />}
       </View>
       {best === null && (
         <Text variant="bodyMedium" tone="textMuted">
@@ -53,5 +39,4 @@ export function Summary({ title, seatName, reps, best }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
-  best: { alignItems: 'center', padding: space.sm, borderRadius: radius.md },
 });

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { Field } from '@/components/ui/Field';
-import { Segmented } from '@/components/ui/Segmented';
 import { allDrums } from '@/core/music/kit';
 import { MAX_BASS_DRUMS } from '@/core/music/limits';
 import { type Drum, type SoundMeaning, STROKE_KINDS } from '@/core/music/types';
 import { drumText, STROKE_NAMES } from '../soundWords';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 
 interface Props {
   drum: Drum;
@@ -19,26 +18,22 @@ export function MeaningFields({ drum, meaning, onChange }: Props): ReactElement 
     drum === 'bass' ? [null, ...allDrums({ drum, drumCount: MAX_BASS_DRUMS })] : allDrums({ drum });
   return (
     <>
-      <Field label="Played as">
-        <Segmented
-          label="Played as"
-          choices={STROKE_CHOICES}
-          value={meaning.stroke}
-          onChange={(stroke) => onChange({ ...meaning, stroke })}
-        />
-      </Field>
+      <SegmentedField
+        label="Played as"
+        choices={STROKE_CHOICES}
+        value={meaning.stroke}
+        onChange={(stroke) => onChange({ ...meaning, stroke })}
+      />
       {drum !== 'snare' && (
-        <Field label="Drum">
-          <Segmented
-            label="Drum"
-            choices={numbers.map((value) => ({
-              value,
-              label: drumText(value, drum).replace('Drum ', ''),
-            }))}
-            value={meaning.drumNumber}
-            onChange={(drumNumber) => onChange({ ...meaning, drumNumber })}
-          />
-        </Field>
+        <SegmentedField
+          label="Drum"
+          choices={numbers.map((value) => ({
+            value,
+            label: drumText(value, drum).replace('Drum ', ''),
+          }))}
+          value={meaning.drumNumber}
+          onChange={(drumNumber) => onChange({ ...meaning, drumNumber })}
+        />
       )}
     </>
   );

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
-import { type Choice, Segmented } from '@/components/ui/Segmented';
-import { DRUM_NAMES } from '@/core/music/kit';
-import { type Drum, DRUMS, type PartChoice } from '@/core/music/types';
+import { Segmented } from '@/components/ui/Segmented';
+import { type PartChoice } from '@/core/music/types';
 import type { Frame, ReadPart } from '@/core/musicxml/types';
 import { PartPreview } from './PartPreview';
 import { SoundKey } from './SoundKey';
+import { DRUM_CHOICES } from '@/components/ui/drumChoices';
 
 interface Props {
   part: ReadPart;
@@ -14,10 +14,7 @@ interface Props {
   onChange: (choice: PartChoice) => void;
 }
 
-const DRUM_CHOICES: Choice<Drum | null>[] = [
-  ...DRUMS.map((drum) => ({ value: drum, label: DRUM_NAMES[drum] })),
-  { value: null, label: 'Skip' },
-];
+const CHOICES = [...DRUM_CHOICES, { value: null, label: 'Skip' }];
 
 export function PartCard({ part, frames, choice, onChange }: Props): ReactElement {
   const { name, drum } = choice;
@@ -26,7 +23,7 @@ export function PartCard({ part, frames, choice, onChange }: Props): ReactElemen
     <Card title={name}>
       <Segmented
         label={`Drum for ${name}`}
-        choices={DRUM_CHOICES}
+        choices={CHOICES}
         value={drum}
         // What a note means on one drum says nothing about another.
         onChange={(chosen) => chosen !== drum && onChange({ ...choice, drum: chosen, sounds: [] })}

@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
 import { memo, type ReactElement } from 'react';
 import { useStack } from '@/app/navigation/routes';
 import type { IconName } from '@/components/ui/Icon';
@@ -10,6 +8,7 @@ import { type Drum, DRUMS, type PieceSummary } from '@/core/music/types';
 import { useLibrary } from '@/store/library';
 import { useSession } from '@/store/session';
 import { BestTempo } from '../../book/components/BestTempo';
+import { dayText } from '@/components/ui/dayText';
 
 interface Props {
   piece: PieceSummary;
@@ -41,13 +40,12 @@ export const PieceRow = memo(function PieceRow({ piece, drum, onOptions }: Props
   const standing = useStanding(piece);
   const { id, title, parts, updatedAt } = piece;
   const drums = DRUMS.filter((each) => parts.some((part) => part.drum === each));
-  const date = format(updatedAt, isThisYear(updatedAt) ? 'MMM d' : 'MMM d, y');
   const { icon, text } = STANDINGS[standing];
   return (
     <Row
       icon={icon}
       title={title}
-      subtitle={`${drums.map((each) => DRUM_NAMES[each]).join(', ')}\n${text} · Updated ${date}`}
+      subtitle={`${drums.map((each) => DRUM_NAMES[each]).join(', ')}\n${text} · Updated ${dayText(updatedAt)}`}
       detail={<BestTempo pieceId={id} drum={drum} />}
       onPress={() => stack.navigate('Practice', { pieceId: id })}
       action={

@@ -1,29 +1,27 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { useStack } from '@/app/navigation/routes';
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
 import { joinCodeSchema, lineNameSchema } from '@/core/cloud/lines';
 import { reasonOf, request } from '../../online/request';
 import { refreshLines } from '../hooks/useLines';
+import { TextSheet } from '@/components/ui/TextSheet';
 
 const FORMS = {
   join: {
     title: 'Join a line',
-    action: 'Join',
-    input: { label: 'Join code', autoCapitalize: 'characters', autoCorrect: false },
-    schema: z.object({ text: joinCodeSchema }),
+    submitLabel: 'Join',
+    label: 'Join code',
+    autoCapitalize: 'characters',
+    autoCorrect: false,
+    schema: joinCodeSchema,
     send: (joinCode: string) =>
       request(({ callFunction }) => callFunction('joinLine', { joinCode })),
   },
   create: {
     title: 'Create a line',
-    action: 'Create',
-    input: { label: 'Line name', autoCapitalize: 'words' },
-    schema: z.object({ text: lineNameSchema }),
+    submitLabel: 'Create',
+    label: 'Line name',
+    autoCapitalize: 'words',
+    schema: lineNameSchema,
     send: (name: string) => request(({ callFunction }) => callFunction('createLine', { name })),
   },
 } as const;
@@ -32,49 +30,25 @@ export type LineForm = keyof typeof FORMS;
 
 interface Props {
   form: LineForm;
-  /** While closed, it keeps what was typed. */
   isOpen: boolean;
   onClose: () => void;
 }
 
 /** Asks for a code or a name, and leads to that line. */
-export function LineSheet({ form, isOpen, onClose }: Props): ReactElement | null {
+export function LineSheet({ form, isOpen, onClose }: Props): ReactElement {
   const stack = useStack();
-  const { title, action, input, schema, send } = FORMS[form];
-  const { control, handleSubmit, setError, reset } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { text: '' },
-  });
-  const {
-    field,
-    fieldState,
-    formState: { isSubmitting },
-  } = useController({ control, name: 'text' });
-  const submit = handleSubmit(async ({ text }) => {
-    try {
-      const { lineId } = await send(text);
-      await refreshLines();
-      onClose();
-      reset();
-      stack.navigate('Line', { lineId });
-    } catch (error) {
-      setError('text', { message: reasonOf(error as Error) });
-    }
-  });
+  const { send, ...sheet } = FORMS[form];
 
-  if (!isOpen) return null;
+  async function enter(text: string): Promise<void> {
+    const { lineId } = await send(text).catch((cause: Error) => {
+      throw new Error(reasonOf(cause), { cause });
+    });
+    await refreshLines();
+    onClose();
+    stack.navigate('Line', { lineId });
+  }
+
   return (
-    <Sheet title={title} onClose={onClose}>
-      <TextField
-        {...input}
-        autoFocus
-        autoComplete="off"
-        value={field.value}
-        error={fieldState.error?.message}
-        onChangeText={field.onChange}
-        onSubmitEditing={isSubmitting ? undefined : () => submit()}
-      />
-      <Button label={action} busy={isSubmitting} onPress={submit} />
-    </Sheet>
+    <TextSheet {...sheet} autoComplete="off" isOpen={isOpen} onSubmit={enter} onClose={onClose} />
   );
 }

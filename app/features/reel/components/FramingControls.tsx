@@ -6,7 +6,7 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { MAX_REEL_MINUTES, mostPasses, reelSeconds } from '@/core/reel/length';
 import type { Timeline } from '@/core/timeline/types';
-import { useAudio } from '@/store/audio';
+import { isDeaf, useAudio } from '@/store/audio';
 import { useReel } from '@/store/reel';
 import { AudioNotices } from '../../calibration/AudioNotices';
 import { RepNotice } from './RepNotice';
@@ -27,7 +27,7 @@ function clockText(seconds: number): string {
 export function FramingControls(props: Props): ReactElement {
   const { timeline, passes, isCameraReady, onPasses, onRecord } = props;
   const hasCameraFailed = useReel(({ stage }) => stage.name === 'framing' && stage.hasCameraFailed);
-  const isDeaf = useAudio(({ microphone }) => ['denied', 'unavailable'].includes(microphone));
+  const microphone = useAudio((audio) => audio.microphone);
   const length = clockText(reelSeconds(timeline, passes));
   return (
     <>
@@ -48,7 +48,7 @@ export function FramingControls(props: Props): ReactElement {
           onChange={onPasses}
         />
         <Text variant="bodySmall" tone="textMuted">
-          {isDeaf
+          {isDeaf(microphone)
             ? "A reel can't be recorded without the microphone."
             : `Runs ${length}. The limit is ${MAX_REEL_MINUTES} minutes.`}
         </Text>

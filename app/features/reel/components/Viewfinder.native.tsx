@@ -1,16 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
-import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
+import { OrientationLock } from 'expo-screen-orientation';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { cameraOf } from '@/services/media/phoneCamera';
-import { showError } from '@/store/messages';
 import type { ViewfinderProps } from './viewfinderType';
-
-function holdUpright(): () => void {
-  lockAsync(OrientationLock.PORTRAIT_UP).catch(showError);
-  return () => void unlockAsync();
-}
+import { useOrientationLock } from '@/app/navigation/useOrientationLock';
 
 export function Viewfinder({ onCamera, onFault }: ViewfinderProps): ReactElement | null {
   const view = useRef<CameraView>(null);
@@ -18,7 +12,7 @@ export function Viewfinder({ onCamera, onFault }: ViewfinderProps): ReactElement
   const onDenied = useEffectEvent(() => onFault('denied'));
   const onClosed = useEffectEvent(() => onCamera(null));
 
-  useFocusEffect(holdUpright);
+  useOrientationLock(OrientationLock.PORTRAIT_UP);
   useEffect(() => {
     if (permission?.granted === false) onDenied();
   }, [permission]);

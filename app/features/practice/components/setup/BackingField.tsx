@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { Field } from '@/components/ui/Field';
-import { Segmented } from '@/components/ui/Segmented';
 import type { Backing } from '@/core/sound/mix';
 import { usePracticeOptions } from '@/store/practiceOptions';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 
 export const BACKING_NAMES: Record<Backing, string> = { line: 'Full line', click: 'Click only' };
 
@@ -14,13 +13,11 @@ const BACKINGS = (['line', 'click'] as const).map((value) => ({
 export function BackingField(): ReactElement {
   const mix = usePracticeOptions((options) => options.mix);
   return (
-    <Field label="Play along with">
-      <Segmented
-        label="Play along with"
-        choices={BACKINGS}
-        value={mix.backing}
-        onChange={(backing) => usePracticeOptions.setState({ mix: { ...mix, backing } })}
-      />
-    </Field>
+    <SegmentedField
+      label="Play along with"
+      choices={BACKINGS}
+      value={mix.backing}
+      onChange={(backing) => usePracticeOptions.setState({ mix: { ...mix, backing } })}
+    />
   );
 }

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { Field } from '@/components/ui/Field';
-import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
 import { SliderField } from '@/components/ui/SliderField';
 import { NOTATION_SCALES, usePracticeOptions } from '@/store/practiceOptions';
@@ -9,6 +7,7 @@ import type { Practice } from '../../hooks/usePractice';
 import { BackingField } from './BackingField';
 import { RepOptions } from './RepOptions';
 import { SoundOptions } from './SoundOptions';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 
 interface Props {
   practice: Practice;
@@ -36,14 +35,12 @@ export function OptionsSheet({ practice, onClose }: Props): ReactElement {
         onChange={(percent) => usePracticeOptions.setState({ notationScale: percent / 100 })}
       />
       {Platform.OS !== 'web' && (
-        <Field label="Screen">
-          <Segmented
-            label="Screen"
-            choices={ORIENTATIONS}
-            value={landscape}
-            onChange={(chosen) => usePracticeOptions.setState({ landscape: chosen })}
-          />
-        </Field>
+        <SegmentedField
+          label="Screen"
+          choices={ORIENTATIONS}
+          value={landscape}
+          onChange={(chosen) => usePracticeOptions.setState({ landscape: chosen })}
+        />
       )}
     </Sheet>
   );

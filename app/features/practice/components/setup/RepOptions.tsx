@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { Field } from '@/components/ui/Field';
-import { Segmented } from '@/components/ui/Segmented';
 import { SliderField } from '@/components/ui/SliderField';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
@@ -8,6 +6,7 @@ import { MAX_TEMPO } from '@/core/music/tempo';
 import { DIRTY_REPS_TO_STEP_DOWN } from '@/core/practice/ladder';
 import { MAX_PASSES, usePracticeOptions } from '@/store/practiceOptions';
 import type { Practice } from '../../hooks/usePractice';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 
 const MODES = [
   { value: 'loop', label: 'Loop' },
@@ -29,17 +28,16 @@ export function RepOptions({ practice }: { practice: Practice }): ReactElement {
   };
   return (
     <>
-      <Field label="Reps">
-        <Segmented
-          label="Reps"
-          choices={MODES}
-          value={mode}
-          onChange={(chosen) => usePracticeOptions.setState({ mode: chosen })}
-        />
+      <SegmentedField
+        label="Reps"
+        choices={MODES}
+        value={mode}
+        onChange={(chosen) => usePracticeOptions.setState({ mode: chosen })}
+      >
         <Text variant="bodyMedium" tone="textMuted">
           {explanations[mode]}
         </Text>
-      </Field>
+      </SegmentedField>
       {mode !== 'loop' && (
         <Stepper
           label="Passes in a set"
@@ -59,14 +57,12 @@ export function RepOptions({ practice }: { practice: Practice }): ReactElement {
           onChange={(goalTempo) => practice.change({ goalTempo })}
         />
       )}
-      <Field label="Count-in">
-        <Segmented
-          label="Count-in"
-          choices={COUNT_INS}
-          value={countInMeasures}
-          onChange={(chosen) => usePracticeOptions.setState({ countInMeasures: chosen })}
-        />
-      </Field>
+      <SegmentedField
+        label="Count-in"
+        choices={COUNT_INS}
+        value={countInMeasures}
+        onChange={(chosen) => usePracticeOptions.setState({ countInMeasures: chosen })}
+      />
     </>
   );
 }

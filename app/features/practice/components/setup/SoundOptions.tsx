@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { Field } from '@/components/ui/Field';
-import { Segmented } from '@/components/ui/Segmented';
 import { SliderField } from '@/components/ui/SliderField';
 import type { Mix } from '@/core/sound/mix';
 import { usePracticeOptions } from '@/store/practiceOptions';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 
 const SUBDIVISIONS = [
   { value: 'beats', label: 'Beats' },
@@ -24,14 +23,12 @@ export function SoundOptions(): ReactElement {
     usePracticeOptions.setState({ mix: { ...mix, ...changes } });
   return (
     <>
-      <Field label="Click">
-        <Segmented
-          label="Click"
-          choices={SUBDIVISIONS}
-          value={mix.subdivision}
-          onChange={(subdivision) => change({ subdivision })}
-        />
-      </Field>
+      <SegmentedField
+        label="Click"
+        choices={SUBDIVISIONS}
+        value={mix.subdivision}
+        onChange={(subdivision) => change({ subdivision })}
+      />
       {LEVELS.filter(({ name }) => mix.backing === 'line' || name === 'clickLevel').map(
         ({ name, label }) => (
           <SliderField

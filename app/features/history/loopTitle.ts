@@ -1,13 +1,7 @@
-import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
 import type { MeasureLabel } from '@/core/music/measureLabels';
 import { loopName } from '@/core/timeline/loop';
 import type { Loop } from '@/core/timeline/types';
 
 export function loopTitle(loop: Loop, labels: MeasureLabel[]): string {
   return `Loop of ${loop.end > labels.length ? 'measures since removed' : loopName(labels, loop)}`;
-}
-
-export function dayText(timeMs: number): string {
-  return format(timeMs, isThisYear(timeMs) ? 'MMM d' : 'PP');
 }
