@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { bookPiece, isBookId } from '@/core/book/book';
 import { musicSchema } from '@/core/music/schema';
@@ -29,15 +28,8 @@ interface Library {
   stillSharedIds: string[];
 }
 
-/** Both are null while the piece loads. */
-interface LoadedPiece {
-  piece: Piece | null;
-  error: Error | null;
-}
-
 const GONE = 'This piece is no longer in your library.';
 const DAMAGED = "This device's copy of the piece is damaged.";
-const LOADING: LoadedPiece = { piece: null, error: null };
 
 export const useLibrary = create<Library>(() => ({ pieces: [], stillSharedIds: [] }));
 
@@ -65,23 +57,6 @@ export async function loadPiece(id: string): Promise<Piece> {
   await folder.change((change) => fetchAgain(change, id));
   void syncNow();
   throw new Error(`${DAMAGED} Tapoff gets it back from your account when you're online.`);
-}
-
-/** Loads a piece, and again whenever its music changes or it leaves the library. */
-export function usePiece(id: string): LoadedPiece {
-  const updatedAt = useLibrary(({ pieces }) => pieces.find((piece) => piece.id === id)?.updatedAt);
-  const [loaded, setLoaded] = useState({ id, ...LOADING });
-  useEffect(() => {
-    let isCurrent = true;
-    loadPiece(id).then(
-      (piece) => isCurrent && setLoaded({ id, piece, error: null }),
-      (error: Error) => isCurrent && setLoaded({ id, piece: null, error }),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [id, updatedAt]);
-  return loaded.id === id ? loaded : LOADING;
 }
 
 /** Also drops whatever is not music, such as a whole piece's id and sharing. */

@@ -1,13 +1,12 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { PaperProvider } from 'react-native-paper';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { measureOf, musicOf } from '@/core/music/testing/build';
 import { repOf } from '@/core/progress/testing/reps';
-import { usePiece } from '@/store/library';
+import { loadPiece } from '@/store/library';
 import { loadReps } from '@/store/reps';
-import { LIGHT_THEME } from '@/theme/paperTheme';
 import { HistoryScreen } from './HistoryScreen';
+import { renderScreen } from '@/app/testing/renderScreen';
 
-jest.mock('@/store/library', () => ({ usePiece: jest.fn() }));
+jest.mock('@/store/library', () => ({ loadPiece: jest.fn(), useLibrary: jest.fn() }));
 jest.mock('@/store/reps', () => ({ loadReps: jest.fn(), useReps: jest.fn() }));
 
 const navigation = { goBack: jest.fn(), popTo: jest.fn() };
@@ -16,12 +15,10 @@ const repeated = [1, 2, 1, 2].map((sourceMeasure) => measureOf([4], { sourceMeas
 const WHOLE = { loopEnd: 4, measureScores: [100, 100, 100, 100] };
 
 function open(reps) {
-  usePiece.mockReturnValue({ piece: musicOf({ bass: repeated }), error: null });
+  loadPiece.mockResolvedValue(musicOf({ bass: repeated }));
   loadReps.mockResolvedValue(reps.map((rep, i) => repOf({ id: `${i}`, ...bassTwo, ...rep })));
-  render(
-    <PaperProvider theme={LIGHT_THEME}>
-      <HistoryScreen navigation={navigation} route={{ params: { pieceId: 'piece', ...bassTwo } }} />
-    </PaperProvider>,
+  renderScreen(
+    <HistoryScreen navigation={navigation} route={{ params: { pieceId: 'piece', ...bassTwo } }} />,
   );
 }
 

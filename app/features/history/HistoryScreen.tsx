@@ -7,13 +7,13 @@ import { Screen } from '@/components/ui/Screen';
 import { measureLabels } from '@/core/music/measureLabels';
 import { bestsAfter, bestTempo } from '@/core/progress/bests';
 import type { Loop } from '@/core/timeline/types';
-import { usePiece } from '@/store/library';
 import { DirtyMeasures } from './components/DirtyMeasures';
 import { LatestReps } from './components/LatestReps';
 import { LoopBests } from './components/LoopBests';
 import { RepPlots } from './components/RepPlots';
 import { Summary } from './components/Summary';
 import { useSeatReps } from './hooks/useSeatReps';
+import { usePiece } from '../library/hooks/usePiece';
 
 export function HistoryScreen(props: ScreenProps<'History'>): ReactElement {
   return (
@@ -25,8 +25,8 @@ export function HistoryScreen(props: ScreenProps<'History'>): ReactElement {
 
 function SeatHistory({ navigation, route }: ScreenProps<'History'>): ReactElement {
   const { pieceId, ...seat } = route.params;
-  const { piece, error: pieceError } = usePiece(pieceId);
-  const { reps, error: repsError } = useSeatReps(pieceId, seat);
+  const { data: piece, error: pieceError } = usePiece(pieceId);
+  const { data: reps, error: repsError } = useSeatReps(pieceId, seat);
   const error = pieceError ?? repsError;
   const backButton = <Button label="Back to practice" onPress={navigation.goBack} />;
 

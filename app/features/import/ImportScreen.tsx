@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { type ScreenProps, useStack } from '@/app/navigation/routes';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import type { Piece } from '@/core/music/types';
-import { usePiece } from '@/store/library';
 import { ConfirmStep } from './components/ConfirmStep';
 import { FileStep } from './components/FileStep';
 import { useScoreFile } from './hooks/useScoreFile';
+import { UnopenedPiece } from '../library/components/UnopenedPiece';
+import { usePiece } from '../library/hooks/usePiece';
 
 const REPLACE_TITLE = 'Replace from file';
 
@@ -23,18 +22,9 @@ function ImportSteps({ replaced }: { replaced: Piece | null }): ReactElement {
 }
 
 function Replacement({ pieceId }: { pieceId: string }): ReactElement {
-  const stack = useStack();
-  const { piece, error } = usePiece(pieceId);
+  const { data: piece, error } = usePiece(pieceId);
   if (piece) return <ImportSteps replaced={piece} />;
-  return (
-    <Screen title={REPLACE_TITLE} onBack={stack.goBack}>
-      {error ? (
-        <EmptyState icon="music-off" title="Couldn't open this piece" message={error.message} />
-      ) : (
-        <Loading label="Opening the piece" />
-      )}
-    </Screen>
-  );
+  return <UnopenedPiece title={REPLACE_TITLE} error={error} />;
 }
 
 export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {

@@ -12,7 +12,7 @@ import { phone, WIRED } from '@/services/audio/testing/simulatedPhone';
 import { camera } from '@/services/media/testing/simulatedCamera';
 import { useAudio } from '@/store/audio';
 import { saveLatency } from '@/store/latencies';
-import { usePiece } from '@/store/library';
+import { loadPiece } from '@/store/library';
 import { answer, useMessages } from '@/store/messages';
 import { saveRep } from '@/store/reps';
 import { renderReel } from './testing/renderReel';
@@ -36,7 +36,7 @@ jest.mock('@/services/media/mediaStore', () => ({ mediaStore: null }));
 jest.mock('@/services/storage/disk', () => ({
   disk: jest.requireActual('@/services/storage/testing/memoryDisk').memoryDisk(),
 }));
-jest.mock('@/store/library', () => ({ usePiece: jest.fn() }));
+jest.mock('@/store/library', () => ({ loadPiece: jest.fn(), useLibrary: jest.fn() }));
 jest.mock('@/store/reps', () => ({ saveRep: jest.fn(async () => {}) }));
 
 /** At 240 BPM the count-in and each measure take a second. */
@@ -55,7 +55,7 @@ async function wait(seconds) {
 
 async function open(measureCount = 1) {
   const piece = musicOf({ snare: Array(measureCount).fill(measureOf([1, 1, 1, 1])) });
-  usePiece.mockReturnValue({ piece, error: null });
+  loadPiece.mockResolvedValue(piece);
   renderReel({ pieceId: 'piece', setup: setupOf(piece, { tempo: 240 }), mix: DEFAULT_MIX });
   await wait(0.5);
 }

@@ -3,22 +3,22 @@ import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import type { Piece } from '@/core/music/types';
 import { MAX_REEL_MINUTES, mostPasses } from '@/core/reel/length';
 import { buildTimeline } from '@/core/timeline/timeline';
-import { usePiece } from '@/store/library';
 import { closeReel, isUnsaved, useReel } from '@/store/reel';
 import { ComposingView, FailedView } from './components/ComposingView';
 import { FilmingView } from './components/FilmingView';
 import { ReviewView } from './components/ReviewView';
 import { useLeaveGuard } from '@/app/navigation/useLeaveGuard';
 import { DISCARD_REEL } from './discardQuestion';
+import { UnopenedPiece } from '../library/components/UnopenedPiece';
+import { usePiece } from '../library/hooks/usePiece';
 
 export function ReelScreen({ route, navigation }: ScreenProps<'Reel'>): ReactElement {
   const { pieceId, setup, mix } = route.params;
-  const { piece: latest, error } = usePiece(pieceId);
+  const { data: latest, error } = usePiece(pieceId);
   // An edit that syncs in must not change the music under a take.
   const [piece, setPiece] = useState<Piece | null>(null);
   if (latest && !piece) setPiece(latest);
@@ -30,21 +30,12 @@ export function ReelScreen({ route, navigation }: ScreenProps<'Reel'>): ReactEle
   useLeaveGuard(isUnsaved(stage), DISCARD_REEL);
   useEffect(() => closeReel, []);
 
-  function view(): ReactElement {
+  if (!timeline) return <UnopenedPiece title="Reel" error={error} />;
+
+  const view = (): ReactElement => {
     if (stage.name === 'composing') return <ComposingView progress={stage.progress} />;
     if (stage.name === 'failed') return <FailedView parts={stage.parts} reason={stage.reason} />;
     if (stage.name === 'review') return <ReviewView review={stage} />;
-    if (!timeline) {
-      return error ? (
-        <EmptyState
-          icon="music-note-off"
-          title="Couldn't open this piece"
-          message={error.message}
-        />
-      ) : (
-        <Loading label="Opening the piece" />
-      );
-    }
     if (mostPasses(timeline) === 0) {
       return (
         <EmptyState
@@ -59,7 +50,7 @@ export function ReelScreen({ route, navigation }: ScreenProps<'Reel'>): ReactEle
     const rep = { pieceId, timeline, mix, passes };
     const scene = stage.name === 'filming' ? stage.scene : null;
     return <FilmingView rep={rep} scene={scene} onPasses={setPasses} />;
-  }
+  };
 
   return (
     <Screen title="Reel" onBack={navigation.goBack}>

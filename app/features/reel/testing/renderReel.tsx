@@ -1,9 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render } from '@testing-library/react-native';
-import { PaperProvider } from 'react-native-paper';
-import { LIGHT_THEME } from '@/theme/paperTheme';
 import { ReelScreen } from '../ReelScreen';
+import { renderScreen } from '@/app/testing/renderScreen';
 
 const Stack = createNativeStackNavigator();
 const Practice = () => null;
@@ -11,14 +9,12 @@ const Practice = () => null;
 /** The Reel screen, with a screen to go back to. */
 export function renderReel(params) {
   const routes = [{ name: 'Practice' }, { name: 'Reel', params }];
-  render(
-    <PaperProvider theme={LIGHT_THEME}>
-      <NavigationContainer initialState={{ routes }}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Practice" component={Practice} />
-          <Stack.Screen name="Reel" component={ReelScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </PaperProvider>,
+  renderScreen(
+    <NavigationContainer initialState={{ routes }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Practice" component={Practice} />
+        <Stack.Screen name="Reel" component={ReelScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>,
   );
 }
