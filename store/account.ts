@@ -5,7 +5,7 @@ import { loadFirebase } from '@/services/firebase/load';
 import { disk } from '@/services/storage/disk';
 import { exportText } from '@/services/storage/export';
 import { moveGuest } from '@/services/storage/guest';
-import { offerJson } from '@/services/storage/offerJson';
+import { offerJson } from '@/services/files/offerJson';
 import { folderOf, GUEST_ID } from './folders';
 import { accountSettings } from './persisted';
 import { updateAccess, useSession } from './session';

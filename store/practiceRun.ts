@@ -13,6 +13,7 @@ import {
   type SetRequest,
   startSet,
 } from './practiceSet';
+import { pause } from './pause';
 
 /** One press of Start. Scored sets of `passes` follow each other until something ends the run. */
 export interface RunPlan extends Pick<SetRequest, 'mix' | 'passes' | 'scored'> {
@@ -37,7 +38,7 @@ interface Run {
 }
 
 /** Long enough to read a score and a finding from the stand. */
-const REST_MS = 3000;
+const REST_SECONDS = 3;
 
 const IDLE: Run = {
   isRunning: false,
@@ -53,18 +54,6 @@ const IDLE: Run = {
 export const useRun = create<Run>(() => IDLE);
 
 let current = new AbortController();
-
-function rest(signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    const wake = (): void => {
-      clearTimeout(timer);
-      signal.removeEventListener('abort', wake);
-      resolve();
-    };
-    const timer = setTimeout(wake, REST_MS);
-    signal.addEventListener('abort', wake);
-  });
-}
 
 async function playSets(
   plan: RunPlan,
@@ -92,7 +81,7 @@ async function playSets(
     show({ rep, ladder, ending });
     if (ending !== 'finished' || ladder?.move === 'top') return;
     show({ set: null, isResting: true });
-    await rest(signal);
+    await pause(REST_SECONDS, signal);
   }
 }
 

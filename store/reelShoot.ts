@@ -6,6 +6,7 @@ import type { Take } from '@/services/audio/take';
 import type { Camera, ReelParts } from '@/services/media/types';
 import { openAudio } from './audio';
 import { type SetOutcome, type SetRequest, startSet } from './practiceSet';
+import { pause } from './pause';
 
 export interface ReelPlan extends Pick<SetRequest, 'pieceId' | 'timeline' | 'mix'> {
   passes: number;
@@ -42,13 +43,6 @@ function abortedBy(...signals: AbortSignal[]): AbortController {
   const controller = new AbortController();
   for (const signal of signals) signal.addEventListener('abort', () => controller.abort());
   return controller;
-}
-
-function pause(seconds: number, signal: AbortSignal): Promise<unknown> {
-  return new Promise((resolve) => {
-    setTimeout(resolve, signal.aborted ? 0 : 1000 * seconds);
-    signal.addEventListener('abort', resolve);
-  });
 }
 
 /** What a take's clock reads at the cut. It goes by the wall, as an interruption stops that clock. */

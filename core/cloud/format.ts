@@ -7,7 +7,8 @@ export interface CloudDoc {
 
 /** A Firestore timestamp, from either SDK. */
 export interface ServerTime {
-  toMillis(): number;
+  seconds: number;
+  nanoseconds: number;
 }
 
 export type WithId<Doc> = Doc & { id: string };

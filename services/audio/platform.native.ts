@@ -6,7 +6,7 @@ import {
   type SessionOptions,
 } from 'react-native-audio-api';
 import { SAMPLE_FILE_RATE } from '@/core/sound/samples';
-import { takeTurns } from '../storage/turns';
+import { takeTurns } from '../turns';
 import { phoneOutput } from './outputs';
 import { type PhoneMicrophone, startPhoneMicrophone } from './phoneMicrophone';
 import type {

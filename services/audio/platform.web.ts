@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { takeTurns } from '../storage/turns';
+import { takeTurns } from '../turns';
 import { startBrowserMicrophone } from './browserMicrophone';
 import type {
   AudioDevice,

@@ -20,7 +20,7 @@ import type { Drum, Music } from '@/core/music/types';
 import { firestore } from './client';
 import { codeOf } from './errors';
 import { listDocs } from './listDocs';
-import { inTime } from './sync/context';
+import { inTime } from './inTime';
 import { downloadMusic } from './sync/music';
 
 const PAGE_SIZE = 20;
@@ -60,7 +60,7 @@ export async function searchPublicPieces(
   if (prefix)
     constraints.push(where(field, '>=', prefix), where(field, '<', prefix + LAST_CHARACTER));
   if (after) constraints.push(startAfter(after[field], after.id));
-  const pieces = await listDocs<PieceDoc>(collections.pieces, ...constraints);
+  const pieces = await listDocs<PieceDoc>(firestore, collections.pieces, ...constraints);
   return { pieces, next: pieces[PAGE_SIZE - 1] ?? null };
 }
 
@@ -95,7 +95,7 @@ export function reportPiece(
 }
 
 export function listBlocks(userId: string): Promise<WithId<BlockDoc>[]> {
-  return listDocs(collections.blocks(userId));
+  return listDocs(firestore, collections.blocks(userId));
 }
 
 export function blockAuthor(userId: string, { ownerId, authorName }: PieceDoc): Promise<void> {

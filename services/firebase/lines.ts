@@ -5,7 +5,7 @@ import type { WithId } from '@/core/cloud/format';
 import type { LineDoc } from '@/core/cloud/lines';
 import { collections } from '@/core/cloud/paths';
 import type { PieceDoc } from '@/core/cloud/pieces';
-import { functions } from './client';
+import { firestore, functions } from './client';
 import { listDocs } from './listDocs';
 
 export async function callFunction<Name extends CallableName>(
@@ -18,6 +18,7 @@ export async function callFunction<Name extends CallableName>(
 
 export async function listLines(userId: string): Promise<WithId<LineDoc>[]> {
   const lines = await listDocs<LineDoc>(
+    firestore,
     collections.lines,
     where('memberIds', 'array-contains', userId),
   );
@@ -25,6 +26,10 @@ export async function listLines(userId: string): Promise<WithId<LineDoc>[]> {
 }
 
 export async function listLinePieces(lineId: string): Promise<WithId<PieceDoc>[]> {
-  const pieces = await listDocs<PieceDoc>(collections.pieces, where('lineId', '==', lineId));
+  const pieces = await listDocs<PieceDoc>(
+    firestore,
+    collections.pieces,
+    where('lineId', '==', lineId),
+  );
   return pieces.sort((a, b) => a.title.localeCompare(b.title));
 }

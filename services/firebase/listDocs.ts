@@ -1,9 +1,15 @@
-import { collection, getDocs, query, type QueryConstraint } from 'firebase/firestore/lite';
+import {
+  collection,
+  type Firestore,
+  getDocs,
+  query,
+  type QueryConstraint,
+} from 'firebase/firestore/lite';
 import type { WithId } from '@/core/cloud/format';
-import { firestore } from './client';
-import { inTime } from './sync/context';
+import { inTime } from './inTime';
 
 export async function listDocs<Doc>(
+  firestore: Firestore,
   path: string,
   ...constraints: QueryConstraint[]
 ): Promise<WithId<Doc>[]> {

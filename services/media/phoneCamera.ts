@@ -1,5 +1,5 @@
 import type { CameraView } from 'expo-camera';
-import { takeTurns } from '../storage/turns';
+import { takeTurns } from '../turns';
 import type { Camera } from './types';
 
 export function cameraOf(view: CameraView): Camera {

@@ -1,5 +1,6 @@
 import { blobAt, clearFiles, holdFile } from './browserFiles';
 import type { MediaPlatform } from './types';
+import { download } from '../files/download';
 
 const MP4 = { type: 'video/mp4' };
 
@@ -15,7 +16,7 @@ export const media: MediaPlatform = {
   maySave: async () => true,
 
   async save({ uri, name }) {
-    Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+    download(uri, name);
     return true;
   },
 

@@ -1,3 +1,5 @@
+import type { InTurn } from '../turns';
+
 /** Text by key, kept on the device. */
 export interface Disk {
   get: (key: string) => Promise<string | null>;
@@ -5,8 +7,8 @@ export interface Disk {
   setAll: (entries: [string, string][]) => Promise<void>;
   removeAll: (keys: string[]) => Promise<void>;
   keys: () => Promise<string[]>;
-  /** Runs the jobs that share a name one at a time, across every open copy of the app. */
-  inTurn: <Result>(name: string, job: () => Promise<Result>) => Promise<Result>;
+  /** The turns hold across every open copy of the app. */
+  inTurn: InTurn;
   /** Calls back when another open copy of the app has written. */
   onOutsideWrite: (listener: (keys: string[]) => void) => void;
 }

@@ -19,7 +19,7 @@ export async function startApp(texts = new Map(), firebase = firebaseStandIn()) 
   jest.doMock('@/services/storage/disk', () => ({ disk }));
   jest.doMock('@/config/firebase', () => ({ HAS_ACCOUNTS: true }));
   jest.doMock('@/services/firebase/load', () => ({ loadFirebase: async () => firebase }));
-  jest.doMock('@/services/storage/offerJson', () => ({}));
+  jest.doMock('@/services/files/offerJson', () => ({}));
   jest.doMock('expo-crypto', () => require('node:crypto'));
   const { z } = require('zod');
   const settings = (scope) =>

@@ -1,50 +1,35 @@
-import {
-  collection,
-  getDocs,
-  orderBy,
-  query,
-  type QueryConstraint,
-  type QueryDocumentSnapshot,
-  Timestamp,
-  where,
-} from 'firebase/firestore/lite';
+import { orderBy, Timestamp, where } from 'firebase/firestore/lite';
 import type { LineDoc } from '@/core/cloud/lines';
 import { collections } from '@/core/cloud/paths';
 import type { PieceDoc } from '@/core/cloud/pieces';
 import type { PieceSummary } from '@/core/music/types';
 import { LINES_CURSOR, PIECES_CURSOR } from '../../storage/cursors';
 import { LIBRARY, removeEntry } from '../../storage/library';
-import { inTime, type SyncContext } from './context';
+import { type SyncContext } from './context';
 import { receivePiece } from './receivePiece';
-
-async function list(
-  { firestore }: SyncContext,
-  path: string,
-  ...constraints: QueryConstraint[]
-): Promise<QueryDocumentSnapshot[]> {
-  return (await inTime(getDocs(query(collection(firestore, path), ...constraints)))).docs;
-}
+import type { WithId } from '@/core/cloud/format';
+import { listDocs } from '../listDocs';
 
 /** False if any could not be read. The others still arrive. */
-async function receiveAll(context: SyncContext, pieces: QueryDocumentSnapshot[]): Promise<boolean> {
+async function receiveAll(context: SyncContext, pieces: WithId<PieceDoc>[]): Promise<boolean> {
   let isComplete = true;
   for (const piece of pieces)
-    if (!(await receivePiece(context, piece.id, piece.data() as PieceDoc))) isComplete = false;
+    if (!(await receivePiece(context, piece.id, piece))) isComplete = false;
   return isComplete;
 }
 
 export async function fetchOwnPieces(context: SyncContext): Promise<void> {
   const { userId, folder } = context;
   const cursor = await folder.read(PIECES_CURSOR);
-  const changed = await list(
-    context,
+  const changed = await listDocs<PieceDoc>(
+    context.firestore,
     collections.pieces,
     where('ownerId', '==', userId),
     where('changedAt', '>', new Timestamp(cursor.seconds, cursor.nanoseconds)),
     orderBy('changedAt'),
   );
   if (changed.length === 0 || !(await receiveAll(context, changed))) return;
-  const { seconds, nanoseconds }: Timestamp = changed[changed.length - 1].get('changedAt');
+  const { seconds, nanoseconds } = changed[changed.length - 1].changedAt;
   await folder.change((change) => change.write(PIECES_CURSOR, { seconds, nanoseconds }));
 }
 
@@ -60,8 +45,8 @@ function dropLinePieces(
 }
 
 async function fetchLine(context: SyncContext, lineId: string): Promise<boolean> {
-  const shared = await list(
-    context,
+  const shared = await listDocs<PieceDoc>(
+    context.firestore,
     collections.pieces,
     where('visibility', '==', 'line'),
     where('lineId', '==', lineId),
@@ -70,26 +55,25 @@ async function fetchLine(context: SyncContext, lineId: string): Promise<boolean>
   await dropLinePieces(context, (piece) => piece.lineId === lineId && !sharedIds.has(piece.id));
   return receiveAll(
     context,
-    shared.filter((piece) => piece.get('ownerId') !== context.userId),
+    shared.filter((piece) => piece.ownerId !== context.userId),
   );
 }
 
 /** Keeps on the device exactly the pieces that others share with the player's lines. */
 export async function fetchLinePieces(context: SyncContext): Promise<void> {
   const { userId, folder } = context;
-  const lines = await list(
-    context,
+  const lines = await listDocs<LineDoc>(
+    context.firestore,
     collections.lines,
     where('memberIds', 'array-contains', userId),
   );
-  const versionOf = (line: QueryDocumentSnapshot): number => (line.data() as LineDoc).piecesVersion;
   const seen = await folder.read(LINES_CURSOR);
-  const upToDate = lines.filter((line) => seen[line.id] === versionOf(line));
+  const upToDate = lines.filter((line) => seen[line.id] === line.piecesVersion);
   const saveCursor = (): Promise<void> =>
     folder.change((change) =>
       change.write(
         LINES_CURSOR,
-        Object.fromEntries(upToDate.map((line) => [line.id, versionOf(line)])),
+        Object.fromEntries(upToDate.map((line) => [line.id, line.piecesVersion])),
       ),
     );
 

@@ -11,7 +11,7 @@ import { collections } from '@/core/cloud/paths';
 import type { PieceDoc } from '@/core/cloud/pieces';
 import type { Music } from '@/core/music/types';
 import type { LibraryEntry } from '../../storage/library';
-import { inTime } from './context';
+import { inTime } from '../inTime';
 
 export async function uploadMusic(
   firestore: Firestore,

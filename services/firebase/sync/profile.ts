@@ -3,7 +3,8 @@ import { CLOUD_FORMAT } from '@/core/cloud/format';
 import { collections } from '@/core/cloud/paths';
 import { type Profile, profileSchema, type UserDoc } from '@/core/cloud/users';
 import { PROFILE } from '../../storage/profile';
-import { inTime, isAccepted, notifyRefused, type SyncContext } from './context';
+import { inTime } from '../inTime';
+import { isAccepted, notifyRefused, type SyncContext } from './context';
 
 export async function sendProfile(context: SyncContext): Promise<void> {
   const { userId, folder, firestore } = context;

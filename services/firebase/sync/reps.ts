@@ -14,7 +14,8 @@ import type { Rep } from '@/core/progress/rep';
 import { repSchema } from '@/core/progress/repSchema';
 import { REPS_CURSOR } from '../../storage/cursors';
 import { countUnsent, dequeue, peek, receiveReps } from '../../storage/outbox';
-import { inTime, isAccepted, notifyRefused, type SyncContext } from './context';
+import { inTime } from '../inTime';
+import { isAccepted, notifyRefused, type SyncContext } from './context';
 
 const REPS_PER_BATCH = 100;
 const REPS_PER_FETCH = 500;

@@ -16,7 +16,8 @@ import {
 } from '../../storage/library';
 import type { Change } from '../../storage/folder';
 import { PROFILE } from '../../storage/profile';
-import { inTime, isAccepted, notifyRefused, type SyncContext } from './context';
+import { inTime } from '../inTime';
+import { isAccepted, notifyRefused, type SyncContext } from './context';
 import { uploadMusic } from './music';
 import { growsFrom, receivePiece } from './receivePiece';
 

@@ -4,7 +4,8 @@ import { collections } from '@/core/cloud/paths';
 import { weekStartOf } from '@/core/progress/weeks';
 import { countUnsent, UNCOUNTED_IDS } from '../../storage/outbox';
 import { TOTALS, type Totals } from '../../storage/progress';
-import { inTime, type SyncContext } from './context';
+import { inTime } from '../inTime';
+import { type SyncContext } from './context';
 
 export async function fetchThisWeek({
   userId,

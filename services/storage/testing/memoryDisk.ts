@@ -1,4 +1,4 @@
-import { takeTurns } from '../turns';
+import { takeTurns } from '../../turns';
 
 /** A disk in memory, which fails once `writesLeft` has run out. */
 export function memoryDisk(texts = new Map()) {

@@ -1,7 +1,7 @@
-import type { Disk } from './diskType';
+/** Runs the jobs that share a name one at a time. */
+export type InTurn = <Result>(name: string, job: () => Promise<Result>) => Promise<Result>;
 
-/** `inTurn` for an app that runs only once on its device. */
-export function takeTurns(): Disk['inTurn'] {
+export function takeTurns(): InTurn {
   const lastJobs = new Map<string, Promise<unknown>>();
   return (name, job) => {
     const result = Promise.resolve(lastJobs.get(name)).then(job, job);
