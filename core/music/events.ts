@@ -66,6 +66,10 @@ export function beamCount({ base }: NoteValue): number {
   return Math.max(0, Math.round(-Math.log2(base)));
 }
 
+export function isRoll({ slashes, buzz }: MusicEvent): boolean {
+  return Boolean(slashes || buzz);
+}
+
 /** Beams plus slashes name a roll's subdivision, and it fills the note. */
 export function strokeCount(event: MusicEvent): number {
   if (!event.slashes || event.buzz) return 1;

@@ -1,10 +1,12 @@
+import { clamp } from '../statistics';
+
 export const MIN_TEMPO = 30;
 export const MAX_TEMPO = 240;
 export const DEFAULT_TEMPO = 100;
 export const DEFAULT_TEMPO_STEP = 2;
 
 export function clampTempo(tempo: number): number {
-  return Math.min(MAX_TEMPO, Math.max(MIN_TEMPO, Math.round(tempo)));
+  return clamp(Math.round(tempo), MIN_TEMPO, MAX_TEMPO);
 }
 
 /** Reads a tempo as people type it ("120", " 96,5 bpm") and caps it; null when it is no number. */

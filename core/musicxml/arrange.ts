@@ -1,3 +1,4 @@
+import { isRoll } from '../music/events';
 import { drumFields } from '../music/kit';
 import type {
   Drum,
@@ -61,18 +62,13 @@ function playedEvent({ event: written, sounds, graceSounds }: ReadEvent, kit: Ki
     : event;
 }
 
-function isRolled({ slashes, buzz }: MusicEvent): boolean {
-  return slashes !== undefined || buzz === true;
-}
-
 /** Keeps the ties whose two ends meet in playing order. Into or out of a roll, the note is struck. */
 function joinTies(measures: Measure[]): void {
   let before: MusicEvent | undefined;
   for (const { events } of measures) {
     for (const event of events) {
       if (before?.tieToNext && !event.tied) delete before.tieToNext;
-      if (event.tied && (!before?.tieToNext || isRolled(before) || isRolled(event)))
-        delete event.tied;
+      if (event.tied && (!before?.tieToNext || isRoll(before) || isRoll(event))) delete event.tied;
       before = event;
     }
   }

@@ -24,6 +24,9 @@ export interface RollView {
   scrollY: Keyframes;
 }
 
+/** In staff spaces. From `above` the middle of the staff, it reaches down to the sticking. */
+export const PLAYHEAD = { above: 6, height: 10.5, width: 0.6 };
+
 /** How long a view of just two lines takes to bring the next one in. */
 const TURN_SECONDS = 0.25;
 /** A view's motion runs on this many lines, so that a late redraw stalls nothing. */

@@ -77,12 +77,18 @@ export function challengesOf(weekStart: WeekStart): Challenge[] {
   });
 }
 
-/** Progress after one more rep of the challenge's week. The reward is due when `completed` turns. */
-export function advanceChallenge(
-  { kind, target }: Pick<Challenge, 'kind' | 'target'>,
-  progress: ChallengeProgress,
+/** Adds a rep of the challenges' week to `byId`, and returns the XP of those that it completes. */
+export function advanceChallenges(
+  challenges: readonly Challenge[],
+  byId: Record<string, ChallengeProgress>,
   rep: ChallengeRep,
-): ChallengeProgress {
-  const value = Math.min(target, RULES[kind].valueAfter(progress.value, rep));
-  return { value, completed: value === target };
+): number {
+  let rewardXp = 0;
+  for (const { id, kind, target, xpReward } of challenges) {
+    const before = byId[id] ?? NO_PROGRESS;
+    const value = Math.min(target, RULES[kind].valueAfter(before.value, rep));
+    byId[id] = { value, completed: value === target };
+    if (value === target && !before.completed) rewardXp += xpReward;
+  }
+  return rewardXp;
 }

@@ -1,4 +1,4 @@
-import { advanceChallenge, challengesOf, NO_PROGRESS } from './challenges';
+import { advanceChallenges, challengesOf, NO_PROGRESS } from './challenges';
 import { repOf } from './testing/reps';
 import { weekEndMs, weekStartOf } from './weeks';
 import { levelOf, levelProgress, repXp } from './xp';
@@ -21,10 +21,17 @@ test('a week turns on Monday at 00:00 UTC', () => {
 });
 
 describe('challenges', () => {
-  const after = (kind, target, reps) =>
-    reps
-      .map(repOf)
-      .reduce((progress, rep) => advanceChallenge({ kind, target }, progress, rep), NO_PROGRESS);
+  function after(kind, target, reps) {
+    const byId = {};
+    for (const rep of reps) advanceChallenges([{ id: kind, kind, target }], byId, repOf(rep));
+    return byId[kind];
+  }
+
+  test('a reward is paid once, by the rep that completes its challenge', () => {
+    const challenges = [{ id: 'two', kind: 'repCount', target: 2, xpReward: 100 }];
+    const byId = {};
+    expect([1, 2, 3].map(() => advanceChallenges(challenges, byId, repOf()))).toEqual([0, 100, 0]);
+  });
 
   test.each([0, Date.UTC(2027, 0, 7)])('the week of %d has one of each kind', (timeMs) => {
     const kinds = challengesOf(weekStartOf(timeMs)).map(({ kind }) => kind);

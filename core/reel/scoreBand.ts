@@ -1,7 +1,7 @@
 import { type EngravedLine, layersOf } from '../engraving';
 import { valueAt } from '../practice/keyframes';
 import { loopPage, tallestRun } from '../practice/loopPage';
-import { type RollView, ScoreRoll } from '../practice/scoreRoll';
+import { PLAYHEAD, type RollView, ScoreRoll } from '../practice/scoreRoll';
 import { passStart } from '../timeline/timeline';
 import type { Timeline } from '../timeline/types';
 import { FOR_GOOD, panel, placed, repSecondsAt, stepAt } from './sprites';
@@ -11,8 +11,6 @@ const MARGIN = 16;
 /** The band takes at most a third of the picture. */
 const ROOM = { widthPx: REEL_WIDTH - 2 * MARGIN, heightPx: 410 };
 const WANTED_SPACE_PX = 12;
-/** In staff spaces, from the middle of the staff. */
-const PLAYHEAD = { above: 6, height: 10.5, width: 0.7 };
 
 function linePicture(line: EngravedLine, spacePx: number, look: ReelLook): Picture {
   return {

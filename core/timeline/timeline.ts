@@ -15,6 +15,7 @@ import { loopFault } from './loop';
 import { partStrokes, playerStrokes } from './strokes';
 import type { Loop, RepSetup, TimedBeat, Timeline } from './types';
 import { writtenTempo } from './writtenTempo';
+import { lastIndexAtOrBefore } from '../sorted';
 
 /** Beats at a steady tempo. One that began before the span has already clicked. */
 function steadyBeats(beats: Beat[], fromSeconds: number, quarterSeconds: number): TimedBeat[] {
@@ -106,4 +107,10 @@ export function passStart({ startSeconds, passSeconds }: Timeline, pass: number)
 /** How many whole passes are over by a rep time. */
 export function passesDone({ startSeconds, passSeconds }: Timeline, repSeconds: number): number {
   return Math.max(0, Math.floor((repSeconds - startSeconds) / passSeconds + FLOAT_NOISE));
+}
+
+/** The index of the measure that is played at a pass time. Before the pass, it is the first. */
+export function measureIndexAt({ measures }: Timeline, passTime: number): number {
+  const place = lastIndexAtOrBefore(measures, passTime, ({ startSeconds }) => startSeconds);
+  return measures[Math.max(0, place)].index;
 }

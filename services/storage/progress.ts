@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { advanceChallenge, challengesOf, NO_PROGRESS } from '@/core/progress/challenges';
+import { advanceChallenges, challengesOf } from '@/core/progress/challenges';
 import type { Rep } from '@/core/progress/rep';
 import { weekStartOf } from '@/core/progress/weeks';
 import type { Change, Slot } from './folder';
@@ -22,12 +22,7 @@ export const TOTALS: Slot<Totals> = {
 
 export async function addToProgress(change: Change, rep: Rep): Promise<void> {
   const before = await change.read(TOTALS);
-  const after = { xpTotal: before.xpTotal + rep.xp, byChallenge: { ...before.byChallenge } };
-  for (const challenge of challengesOf(weekStartOf(rep.playedAt))) {
-    const progress = before.byChallenge[challenge.id] ?? NO_PROGRESS;
-    const advanced = advanceChallenge(challenge, progress, rep);
-    after.byChallenge[challenge.id] = advanced;
-    if (advanced.completed && !progress.completed) after.xpTotal += challenge.xpReward;
-  }
-  change.write(TOTALS, after);
+  const byChallenge = { ...before.byChallenge };
+  const rewardXp = advanceChallenges(challengesOf(weekStartOf(rep.playedAt)), byChallenge, rep);
+  change.write(TOTALS, { xpTotal: before.xpTotal + rep.xp + rewardXp, byChallenge });
 }

@@ -1,9 +1,6 @@
+import { isRoll } from '../events';
 import type { Measure, MusicEvent } from '../types';
 import { without } from './without';
-
-function isRoll({ slashes, buzz }: MusicEvent): boolean {
-  return Boolean(slashes || buzz);
-}
 
 function holdsInto(event?: MusicEvent): boolean {
   return !!event?.tieToNext && !isRoll(event);

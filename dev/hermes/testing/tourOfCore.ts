@@ -6,7 +6,7 @@ import { createListener } from '@/core/listening/listener';
 import { suggestedChoices } from '@/core/musicxml/choices';
 import { readScore } from '@/core/musicxml/readScore';
 import { importedMusic } from '@/core/musicxml/source';
-import { advanceChallenge, challengesOf, NO_PROGRESS } from '@/core/progress/challenges';
+import { advanceChallenges, challengesOf } from '@/core/progress/challenges';
 import { repOf } from '@/core/progress/testing/reps';
 import { weekStartOf } from '@/core/progress/weeks';
 import { levelProgress } from '@/core/progress/xp';
@@ -66,10 +66,9 @@ function playRep(bank) {
 
 function progressAfter(rep) {
   const challenges = challengesOf(weekStartOf(Date.UTC(2027, 0, 6)));
-  return {
-    level: levelProgress(40 * rep.xp),
-    challenges: challenges.map((each) => [each, advanceChallenge(each, NO_PROGRESS, rep)]),
-  };
+  const byId = {};
+  const rewardXp = advanceChallenges(challenges, byId, rep);
+  return { level: levelProgress(40 * rep.xp), challenges, byId, rewardXp };
 }
 
 export async function main({ files, samples }) {

@@ -2,8 +2,7 @@ import { hoursToSeconds } from 'date-fns';
 import type { RepDoc, SentRepDoc } from '@/core/cloud/reps';
 import type { UserTotals } from '@/core/cloud/users';
 import {
-  advanceChallenge,
-  NO_PROGRESS,
+  advanceChallenges,
   type Challenge,
   type ChallengeProgress,
 } from '@/core/progress/challenges';
@@ -31,18 +30,6 @@ export function believableDate(playedAt: number, nowMs: number): number {
   return playedAt < EARLIEST_REP_MS || playedAt > nowMs ? nowMs : playedAt;
 }
 
-/** Returns the rewards of the challenges that the rep completes. */
-function advanceWeek(week: WeekTally, rep: SentRepDoc): number {
-  let rewardXp = 0;
-  for (const challenge of week.challenges) {
-    const before = week.progress[challenge.id] ?? NO_PROGRESS;
-    const after = advanceChallenge(challenge, before, rep);
-    week.progress[challenge.id] = after;
-    if (after.completed && !before.completed) rewardXp += challenge.xpReward;
-  }
-  return rewardXp;
-}
-
 /** Adds a rep to its user's totals and week. An impossible rep is kept, and earns nothing. */
 export function tallyRep(
   rep: SentRepDoc,
@@ -56,7 +43,7 @@ export function tallyRep(
   if (!isPossibleRep(rep) || playedSeconds > possibleSeconds) return { ...rep, sequence, xp: 0 };
 
   const xp = repXp(rep);
-  const gainedXp = xp + advanceWeek(week, rep);
+  const gainedXp = xp + advanceChallenges(week.challenges, week.progress, rep);
   week.gainedXp += gainedXp;
   totals.xpTotal += gainedXp;
   totals.level = levelOf(totals.xpTotal);

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 import { measureCount } from '@/core/music/summary';
 import type { Music } from '@/core/music/types';
-import { lastIndexAtOrBefore } from '@/core/sorted';
 import { DEFAULT_MIX } from '@/core/sound/mix';
-import { buildTimeline } from '@/core/timeline/timeline';
+import { buildTimeline, measureIndexAt } from '@/core/timeline/timeline';
 import { carryTempo } from '@/core/timeline/writtenTempo';
 import { releaseAudio, startTake } from '@/store/audio';
 
@@ -44,8 +43,7 @@ export function usePlayback(music: Music, partId: string): Playback {
     const follower = setInterval(async () => {
       const seconds = ((await starting)?.playedSeconds() ?? Infinity) - timeline.startSeconds;
       if (seconds > timeline.passSeconds + RING_OUT_SECONDS) return end();
-      const played = lastIndexAtOrBefore(timeline.measures, seconds, (each) => each.startSeconds);
-      setMeasureIndex(run.firstIndex + Math.max(0, played));
+      setMeasureIndex(measureIndexAt(timeline, seconds));
     }, FOLLOW_EVERY_MS);
     return () => {
       clearInterval(follower);

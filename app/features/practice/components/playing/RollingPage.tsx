@@ -2,7 +2,7 @@ import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { loopPage, type ViewSize } from '@/core/practice/loopPage';
-import { ScoreRoll } from '@/core/practice/scoreRoll';
+import { PLAYHEAD, ScoreRoll } from '@/core/practice/scoreRoll';
 import type { RunningSet } from '@/store/practiceSet';
 import { radius, usePalette } from '@/theme';
 import { useSpacePx } from '../../hooks/useSpacePx';
@@ -10,9 +10,6 @@ import { useTakeValue } from '../../hooks/useTakeClock';
 import { PAGE_MARGIN } from '../page/Paper';
 import { Moving } from './Moving';
 import { RollingLine } from './RollingLine';
-
-/** In staff spaces: from the beams down to the sticking. */
-const PLAYHEAD = { above: 6, below: 4.5, width: 0.6 };
 
 /** The loop, rolling under the playhead. React draws once a line; frames only move two views. */
 export const RollingPage = memo(function RollingPage(
@@ -39,7 +36,7 @@ export const RollingPage = memo(function RollingPage(
     left: (-PLAYHEAD.width / 2) * spacePx,
     top: -PLAYHEAD.above * spacePx,
     width: PLAYHEAD.width * spacePx,
-    height: (PLAYHEAD.above + PLAYHEAD.below) * spacePx,
+    height: PLAYHEAD.height * spacePx,
     backgroundColor: palette.primary,
   };
 

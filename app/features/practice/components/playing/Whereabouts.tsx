@@ -1,8 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { Text } from '@/components/ui/Text';
 import { labelText, measureLabels } from '@/core/music/measureLabels';
-import { lastIndexAtOrBefore } from '@/core/sorted';
-import { passesDone, passStart } from '@/core/timeline/timeline';
+import { measureIndexAt, passesDone, passStart } from '@/core/timeline/timeline';
 import type { RunningSet } from '@/store/practiceSet';
 import { ONE_LINE_TEXT_SCALE } from '@/theme';
 import { useTakeValue } from '../../hooks/useTakeClock';
@@ -16,9 +15,9 @@ export function Whereabouts({
   const labels = useMemo(() => measureLabels(timeline.part.measures), [timeline]);
   const words = useTakeValue(take, (seconds) => {
     const pass = Math.min(passesDone(timeline, seconds), (passes ?? Infinity) - 1);
-    const passSeconds = Math.max(0, seconds - passStart(timeline, pass));
-    const place = lastIndexAtOrBefore(timeline.measures, passSeconds, (at) => at.startSeconds);
-    const measure = labelText(labels[timeline.measures[place].index]);
+    const measure = labelText(
+      labels[measureIndexAt(timeline, seconds - passStart(timeline, pass))],
+    );
     return `Pass ${pass + 1}${passes ? ` of ${passes}` : ''} · Measure ${measure}`;
   });
   return (
