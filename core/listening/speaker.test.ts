@@ -1,4 +1,4 @@
-import { resampled } from '@/dev/cli/wav';
+import { resampled } from '@/dev/sounds/resampled';
 import { bookPiece } from '../book/book';
 import { setupOf } from '../music/testing/build';
 import { DEFAULT_MIX } from '../sound/mix';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { resampled } from '@/dev/cli/wav';
+import { resampled } from '@/dev/sounds/resampled';
 import { DRUMS } from '../music/types';
 import { scoreRep } from '../scoring/scoreRep';
 import { lineSounds } from '../sound/line';

@@ -13,7 +13,6 @@ type Wave = WaveFile & {
 };
 
 const INT16_SCALE = 2 ** 15;
-const RESAMPLING_REACH = 8;
 
 /** A file that can be read a block at a time, which spares a long one a second copy in memory. */
 export interface WavReader {
@@ -85,21 +84,4 @@ export function writeWav(path: string, { sampleRate, samples }: Recording): void
     samples.map((value) => Math.round(value * INT16_SCALE)),
   );
   writeFileSync(path, wave.toBuffer());
-}
-
-const sinc = (x: number): number => (x === 0 ? 1 : Math.sin(Math.PI * x) / (Math.PI * x));
-
-/** Lanczos interpolation, which moves no attack. */
-export function resampled(recording: Recording, sampleRate: number): Recording {
-  if (recording.sampleRate === sampleRate) return recording;
-  const step = recording.sampleRate / sampleRate;
-  const samples = new Float32Array(Math.floor(recording.samples.length / step)).map((_, i) => {
-    const at = i * step;
-    let value = 0;
-    for (let j = Math.ceil(at - RESAMPLING_REACH); j < at + RESAMPLING_REACH; j++) {
-      value += (recording.samples[j] ?? 0) * sinc(j - at) * sinc((j - at) / RESAMPLING_REACH);
-    }
-    return value;
-  });
-  return { sampleRate, samples };
 }

@@ -3,7 +3,8 @@ import { LONGEST_SAMPLE_SECONDS } from '@/core/sound/render';
 import { SAMPLE_FILE_RATE as RATE, SAMPLE_NAMES, type SampleName } from '@/core/sound/samples';
 import { sum } from '@/core/statistics';
 import { samplePath } from '../cli/sampleBank';
-import { resampled, writeWav } from '../cli/wav';
+import { writeWav } from '../cli/wav';
+import { resampled } from './resampled';
 import { openSoundfont } from './soundfont';
 
 const PEAK = 0.98;
