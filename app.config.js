@@ -112,7 +112,7 @@ module.exports = {
     ...SIGN_IN_LINKS?.android,
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
-  experiments: { baseUrl: BASE_PATH && `/${BASE_PATH}` },
+  experiments: { baseUrl: BASE_PATH && `/${BASE_PATH}`, reactCompiler: true },
   plugins: [
     ['expo-splash-screen', SPLASH],
     'expo-apple-authentication',

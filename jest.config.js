@@ -11,7 +11,14 @@ const phone = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    // jest-expo's own setting, with the React Compiler that the app is built with.
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+    '\\.mjs$': 'babel-jest',
+  },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED})`, '@react-native/babel-preset'],
   testMatch,
 });

@@ -7,7 +7,11 @@ import { LIGHT_THEME } from '@/theme/paperTheme';
 export function renderScreen(screen) {
   render(
     <PaperProvider theme={LIGHT_THEME}>
-      <QueryClientProvider client={new QueryClient()}>{screen}</QueryClientProvider>
+      <QueryClientProvider
+        client={new QueryClient({ defaultOptions: { queries: { retry: false } } })}
+      >
+        {screen}
+      </QueryClientProvider>
     </PaperProvider>,
   );
 }

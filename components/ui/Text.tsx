@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { type MD3TypescaleKey, useTheme } from 'react-native-paper';
-import type { Palette } from '@/theme';
-import type { Theme } from '@/theme/paperTheme';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { type Palette, usePalette } from '@/theme';
+import { TYPE_SCALE } from '@/theme/typeScale';
 
 export type Tone = Exclude<keyof Palette, 'banner'>;
 
 interface Props extends TextProps {
-  variant?: keyof typeof MD3TypescaleKey;
+  variant?: keyof typeof TYPE_SCALE;
   tone?: Tone;
   centered?: boolean;
 }
@@ -19,7 +18,13 @@ export function Text({
   style,
   ...props
 }: Props): ReactElement {
-  const { fonts, palette } = useTheme<Theme>();
-  const look = { color: palette[tone], textAlign: centered ? 'center' : undefined } as const;
-  return <NativeText {...props} style={[fonts[variant], look, style]} />;
+  const color = usePalette()[tone];
+  return (
+    <NativeText
+      {...props}
+      style={[styles[variant], centered && styles.centered, { color }, style]}
+    />
+  );
 }
+
+const styles = StyleSheet.create({ ...TYPE_SCALE, centered: { textAlign: 'center' } });

@@ -15,7 +15,7 @@ import { ValueKey } from './ValueKey';
 
 /** The keys that change the chosen slot. */
 export function Keypad(editing: Editing): ReactElement {
-  const { draft, setDraft, edit } = editing;
+  const { draft, update, edit } = editing;
   const palette = usePalette();
   const [sheet, setSheet] = useState<'more' | 'dynamic' | null>(null);
   const slot = slotAt(draft);
@@ -58,12 +58,7 @@ export function Keypad(editing: Editing): ReactElement {
       </KeyRow>
       {partAt(draft).drum !== 'snare' && <DrumKeys {...editing} />}
       <KeyRow>
-        <Key
-          text="Undo"
-          icon="undo"
-          disabled={!draft.before}
-          onPress={() => setDraft(undo(draft))}
-        />
+        <Key text="Undo" icon="undo" disabled={!draft.before} onPress={() => update(undo)} />
         <Key text="Fill" icon="repeat" onPress={() => edit(repeatToEnd)} />
         <Key text="Rest" icon="music-rest-quarter" onPress={() => edit(writeRest)} />
         <Key size="hand" text="L" label="Left hand" onPress={() => edit(writeStroke, 'L')} />

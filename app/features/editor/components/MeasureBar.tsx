@@ -12,12 +12,12 @@ import { MeasureOptions } from './MeasureOptions';
 
 /** Moves between measures, and adds and removes them. */
 export function MeasureBar(editing: Editing): ReactElement {
-  const { draft, setDraft, edit } = editing;
+  const { draft, update, edit } = editing;
   const [showsOptions, setShowsOptions] = useState(false);
   const { name, measures } = partAt(draft);
   const index = draft.cursor.measureIndex;
   const title = `Measure ${labelText(measureLabels(measures)[index])}`;
-  const goTo = (measureIndex: number): void => setDraft(select(draft, { measureIndex }));
+  const goTo = (measureIndex: number): void => update(select, { measureIndex });
   return (
     <>
       <View style={styles.bar}>

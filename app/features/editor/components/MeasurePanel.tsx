@@ -18,7 +18,7 @@ const STAFF_HEIGHT = 124;
 const MEASURES_TO_STEP_THROUGH = 8;
 
 export function MeasurePanel(editing: Editing): ReactElement {
-  const { draft, setDraft } = editing;
+  const { draft, update } = editing;
   const palette = usePalette();
   const { parts } = draft.music;
   const { partIndex, measureIndex } = draft.cursor;
@@ -30,7 +30,7 @@ export function MeasurePanel(editing: Editing): ReactElement {
           label="Part to edit"
           choices={parts.map(({ name }, value) => ({ value, label: name }))}
           value={partIndex}
-          onChange={(chosen) => setDraft(select(draft, { partIndex: chosen }))}
+          onChange={(chosen) => update(select, { partIndex: chosen })}
         />
       )}
       <MeasureBar {...editing} />
@@ -49,7 +49,7 @@ export function MeasurePanel(editing: Editing): ReactElement {
               maximumValue={measureCount - 1}
               step={1}
               value={measureIndex}
-              onValueChange={(chosen) => setDraft(select(draft, { measureIndex: chosen }))}
+              onValueChange={(chosen) => update(select, { measureIndex: chosen })}
             />
           </Field>
         </View>

@@ -5,7 +5,7 @@ import { typeIn } from '@/core/music/edits/draft';
 import { capTempo, fieldErrors } from '@/core/music/edits/finish';
 import type { Editing } from '../hooks/useDraft';
 
-export function PieceCard({ draft, setDraft }: Editing): ReactElement {
+export function PieceCard({ draft, update }: Editing): ReactElement {
   const errors = fieldErrors(draft);
   return (
     <Card>
@@ -16,7 +16,7 @@ export function PieceCard({ draft, setDraft }: Editing): ReactElement {
         selectTextOnFocus
         autoCapitalize="words"
         returnKeyType="done"
-        onChangeText={(text) => setDraft(typeIn(draft, 'title', text))}
+        onChangeText={(text) => update(typeIn, 'title', text)}
       />
       <TextField
         label="Written tempo (BPM)"
@@ -25,8 +25,8 @@ export function PieceCard({ draft, setDraft }: Editing): ReactElement {
         selectTextOnFocus
         inputMode="numeric"
         returnKeyType="done"
-        onChangeText={(text) => setDraft(typeIn(draft, 'tempo', text))}
-        onBlur={() => setDraft(capTempo(draft))}
+        onChangeText={(text) => update(typeIn, 'tempo', text)}
+        onBlur={() => update(capTempo)}
       />
     </Card>
   );

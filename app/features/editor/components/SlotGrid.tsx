@@ -45,7 +45,7 @@ function Slot({ slot, part, count, isChosen, onPress }: SlotProps): ReactElement
 }
 
 /** The chosen measure as slots to tap, in a box for each beat. */
-export function SlotGrid({ draft, setDraft }: Editing): ReactElement {
+export function SlotGrid({ draft, update }: Editing): ReactElement {
   const palette = usePalette();
   const part = partAt(draft);
   const slots = slotsAt(draft);
@@ -64,7 +64,7 @@ export function SlotGrid({ draft, setDraft }: Editing): ReactElement {
                 part={part}
                 count={countOf(slot, beat)}
                 isChosen={slot.beat === draft.cursor.beat}
-                onPress={() => setDraft(select(draft, { beat: slot.beat }))}
+                onPress={() => update(select, { beat: slot.beat })}
               />
             ))}
         </View>
