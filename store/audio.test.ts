@@ -5,7 +5,7 @@ import { calibrationTimeline } from '@/core/sound/calibrationTrack';
 import { DEFAULT_MIX } from '@/core/sound/mix';
 import { buildTimeline } from '@/core/timeline/timeline';
 import { EARBUDS, phone, SPEAKER, WIRED } from '@/services/audio/testing/simulatedPhone';
-import { isOnSpeaker, releaseAudio, startTake, suspectLatency, useAudio } from './audio';
+import { isOnSpeaker, openAudio, releaseAudio, startTake, suspectLatency, useAudio } from './audio';
 import { startCalibration, useCalibration } from './calibration';
 import { saveLatency, useLatencies } from './latencies';
 import { useMessages } from './messages';
@@ -32,15 +32,18 @@ const afterCountIn = (heard) => heard.filter((seconds) => seconds > timeline.sta
 async function playRep({ beats = 8, wanderSeconds = 0, ...request } = {}) {
   const heard = [];
   const onInterrupted = jest.fn();
-  const take = await startTake({
-    timeline,
-    mix: DEFAULT_MIX,
-    passes: null,
-    scored: true,
-    onStroke: (seconds) => heard.push(seconds),
-    onInterrupted,
-    ...request,
-  });
+  const session = await openAudio(request.scored ?? true);
+  const take =
+    session &&
+    startTake(session, {
+      timeline,
+      mix: DEFAULT_MIX,
+      passes: null,
+      scored: true,
+      onStroke: (seconds) => heard.push(seconds),
+      onInterrupted,
+      ...request,
+    });
   const played = Array.from(
     { length: beats },
     (_, i) => 2 + i / 2 + wanderSeconds * Math.sin(i * i),

@@ -55,7 +55,7 @@ export function warmUpAudio(): () => void {
   return platform.watchOutput(readOutput);
 }
 
-/** Opens the device, or tells the player that it won't open. */
+/** Ends any take and opens the device, or tells the player that it won't open. */
 export async function openAudio(wantsMicrophone: boolean): Promise<AudioSession | null> {
   const session = await openAudioSession(wantsMicrophone).catch(() => {
     showMessage("Couldn't start the sound. End any call, then try again.");
@@ -76,12 +76,10 @@ function needWithNoLatency(kind: RouteKind | undefined, wasTapped: boolean): Aud
 }
 
 /**
- * Starts a take in place of any other, and leaves the device open for the next.
- * Null when none starts; `<AudioNotices/>` or a message then tells the player what to do.
+ * Starts a take, which leaves the device open for the next.
+ * Null when none starts; `<AudioNotices/>` then tells the player what to do.
  */
-export async function startTake(request: TakeRequest): Promise<Take | null> {
-  const session = await openAudio(request.scored);
-  if (!session) return null;
+export function startTake(session: AudioSession, request: TakeRequest): Take | null {
   const { output, microphone } = session;
   const route = routeOf(output);
   const storedMs = latencyOf(route);

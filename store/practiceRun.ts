@@ -14,6 +14,7 @@ import {
   startSet,
 } from './practiceSet';
 import { pause } from './pause';
+import { openAudio } from './audio';
 
 /** One press of Start. Scored sets of `passes` follow each other until something ends the run. */
 export interface RunPlan extends Pick<SetRequest, 'mix' | 'passes' | 'scored'> {
@@ -64,8 +65,11 @@ async function playSets(
   let { ladder } = plan;
   let rep: ScoredRep | null = null;
   while (!signal.aborted) {
+    // First, because a browser allows it only while the tap is fresh.
+    const session = await openAudio(plan.scored);
+    if (!session || signal.aborted) return;
     const timeline = buildTimeline(piece, { ...setup, tempo: ladder?.tempo ?? setup.tempo });
-    const set = await startSet({ ...plan, pieceId: piece.id, timeline }, signal);
+    const set = startSet(session, { ...plan, pieceId: piece.id, timeline }, signal);
     if (!set) return;
     show({ set, isResting: false, rep, ladder, ending: null, uncounted: null });
 

@@ -9,6 +9,7 @@ import type { Timeline } from '@/core/timeline/types';
 import type { Interruption, Take, TakeRequest } from '@/services/audio/take';
 import { startTake, suspectLatency } from './audio';
 import { keepReps } from './practiceSaving';
+import type { AudioSession } from '@/services/audio/session';
 
 export interface SetRequest extends Pick<TakeRequest, 'timeline' | 'mix' | 'passes' | 'scored'> {
   pieceId: string;
@@ -56,10 +57,11 @@ export function fairFindings({ timeline, result, isLeanSuspect }: ScoredRep): Fi
 }
 
 /** Plays, marks and scores one rep, until it ends or `signal` stops it. Null when it can't start. */
-export async function startSet(
+export function startSet(
+  session: AudioSession,
   request: SetRequest,
   signal: AbortSignal,
-): Promise<RunningSet | null> {
+): RunningSet | null {
   const { timeline, passes } = request;
   const onsets: number[] = [];
   const scorer = new LiveScorer(timeline, passes);
@@ -73,7 +75,7 @@ export async function startSet(
 
   let end!: (ending: SetEnding) => void;
   const ended = new Promise<SetEnding>((resolve) => (end = resolve));
-  const take = await startTake({
+  const take = startTake(session, {
     ...request,
     onInterrupted: end,
     onStroke(repSeconds) {

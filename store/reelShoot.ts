@@ -7,6 +7,7 @@ import type { Camera, ReelParts } from '@/services/media/types';
 import { openAudio } from './audio';
 import { type SetOutcome, type SetRequest, startSet } from './practiceSet';
 import { pause } from './pause';
+import type { AudioSession } from '@/services/audio/session';
 
 export interface ReelPlan extends Pick<SetRequest, 'pieceId' | 'timeline' | 'mix'> {
   passes: number;
@@ -45,8 +46,8 @@ function abortedBy(...signals: AbortSignal[]): AbortController {
   return controller;
 }
 
-/** What a take's clock reads at the cut. It goes by the wall, as an interruption stops that clock. */
-function clockAtCut({ session }: Take, cut: AbortSignal): Promise<number> {
+/** What the audio clock reads at the cut. It goes by the wall, as an interruption stops that clock. */
+function clockAtCut(session: AudioSession, cut: AbortSignal): Promise<number> {
   const aheadSeconds = session.sampler.clockSeconds() - performance.now() / 1000;
   return new Promise((resolve) =>
     cut.addEventListener('abort', () => resolve(aheadSeconds + performance.now() / 1000)),
@@ -62,17 +63,19 @@ async function playOnCamera(
   const sticksUp = pause(STICKS_UP_SECONDS, cut.signal);
   const rolling = overlayOf(plan.timeline, plan.passes, plan.look);
   await sticksUp;
-  if (cut.signal.aborted) return NO_SHOT;
-  const set = await startSet({ ...plan, scored: true }, abortedBy(stop, cut.signal).signal);
+  // Afresh, since a call may have closed it meanwhile.
+  const session = !cut.signal.aborted && (await openAudio(true));
+  if (!session) return NO_SHOT;
+  const set = startSet(session, { ...plan, scored: true }, abortedBy(stop, cut.signal).signal);
   if (!set) return NO_SHOT;
 
   const { take } = set;
-  const tape = new Tape(take.session.sampler.bank.sampleRate);
-  const stopTaping = take.session.subscribe({
+  const tape = new Tape(session.sampler.bank.sampleRate);
+  const stopTaping = session.subscribe({
     onBlock: (samples, seconds) => tape.add(samples, seconds),
     onInterrupted: () => cut.abort(),
   });
-  const cutAt = clockAtCut(take, cut.signal).finally(stopTaping);
+  const cutAt = clockAtCut(session, cut.signal).finally(stopTaping);
   show({ kind: 'playing', overlay: rolling, take });
 
   const outcome = await set.outcome;

@@ -17,6 +17,8 @@ const { audioSession, mediaDevices }: Partial<Navigator> & { audioSession?: { ty
   navigator;
 
 const loadSounds = sampleLoader(async (name) => {
+  // Each request gets a task of its own, or together they would hold up a tap.
+  await new Promise((resolve) => setTimeout(resolve));
   const response = await fetch(Asset.fromModule(SOUND_FILES[name]).uri);
   if (!response.ok) throw new Error(`The sound ${name} did not load.`);
   return response.blob();

@@ -91,7 +91,6 @@ export function runTake(session: AudioSession, request: TakeRequest, latency: Ta
   return {
     scored,
     playedSeconds,
-    session,
     asHeard,
     heardSeconds: () => Math.min(trustedSeconds, listener?.heardSeconds() ?? playedSeconds()),
     stop,

@@ -1,7 +1,6 @@
 import type { TakeVerdict } from '@/core/listening/types';
 import type { Mix } from '@/core/sound/mix';
 import type { Timeline } from '@/core/timeline/types';
-import type { AudioSession } from './session';
 
 /** Why the device ended a take. `uncalibrated` comes at the count-in, and explains itself. */
 export type Interruption =
@@ -26,8 +25,6 @@ export interface Take {
   scored: boolean;
   /** The rep time that the player hears now, on the audio clock; negative just before the count-in. */
   playedSeconds: () => number;
-  /** What it plays on. That stays open when the take stops, so a reel can keep the last ring. */
-  session: AudioSession;
   /** The rep time of a reading of the session's clock, with the latency taken off. */
   asHeard: (clockSeconds: number) => number;
   /**

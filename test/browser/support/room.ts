@@ -59,6 +59,13 @@ export function installRoom({
   const room: Room = { settings, plans: [], recordings: {}, takes: [], tracks: [] };
   window.room = room;
 
+  let seed = 1;
+  const random = () => (seed = (seed * 16807) % 2147483647) / 2147483647;
+  const hiss = {
+    sampleRate: 44_100,
+    samples: Array.from({ length: 44_100 }, () => NOISE_LEVEL * (random() - 0.5)),
+  };
+
   const names = new WeakMap<AudioBuffer, SampleName>();
   function nameOf(buffer: AudioBuffer): SampleName {
     if (!names.has(buffer)) {
@@ -86,10 +93,7 @@ export function installRoom({
       this.output.connect(super.destination);
       this.output.connect(this.delay).connect(this.leak).connect(this.air);
 
-      let seed = 1;
-      const random = () => (seed = (seed * 16807) % 2147483647) / 2147483647;
-      const samples = Array.from({ length: this.sampleRate }, () => NOISE_LEVEL * (random() - 0.5));
-      const buffer = this.bufferOf({ sampleRate: this.sampleRate, samples });
+      const buffer = this.bufferOf(hiss);
       const noise = new AudioBufferSourceNode(this, { buffer, loop: true });
       noise.connect(this.air);
       noise.start();

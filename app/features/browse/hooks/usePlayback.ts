@@ -4,7 +4,7 @@ import type { Music } from '@/core/music/types';
 import { DEFAULT_MIX } from '@/core/sound/mix';
 import { buildTimeline, measureIndexAt } from '@/core/timeline/timeline';
 import { carryTempo } from '@/core/timeline/writtenTempo';
-import { releaseAudio, startTake } from '@/store/audio';
+import { openAudio, releaseAudio, startTake } from '@/store/audio';
 
 const MIX = { ...DEFAULT_MIX, clickLevel: 0.3, lineLevel: 0.6, ownLevel: 1 };
 const FOLLOW_EVERY_MS = 50;
@@ -33,13 +33,8 @@ export function usePlayback(music: Music, partId: string): Playback {
       loop: { start: run.firstIndex + 1, end: measureCount(music) },
       countInMeasures: 1,
     });
-    const starting = startTake({
-      timeline,
-      mix: MIX,
-      passes: 1,
-      scored: false,
-      onInterrupted: end,
-    });
+    const request = { timeline, mix: MIX, passes: 1, scored: false, onInterrupted: end };
+    const starting = openAudio(false).then((session) => session && startTake(session, request));
     const follower = setInterval(async () => {
       const seconds = ((await starting)?.playedSeconds() ?? Infinity) - timeline.startSeconds;
       if (seconds > timeline.passSeconds + RING_OUT_SECONDS) return end();

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { MAX_TEMPO } from '@/core/music/tempo';
 import { weakSpot } from '@/core/scoring/weakSpot';
-import { closeRun } from '@/store/practiceRun';
+import { closeRun, useRun } from '@/store/practiceRun';
 import type { ScoredRep } from '@/store/practiceSet';
 import type { Progress } from '@/store/progress';
 import { space, usePalette } from '@/theme';
@@ -23,6 +23,7 @@ interface Props {
 export function ResultView({ practice, rep, progressAtStart }: Props): ReactElement {
   const { border } = usePalette();
   const isLandscape = useIsLandscape();
+  const isStarting = useRun(({ isRunning }) => isRunning);
   const { start, tempoStep } = practice;
   const { tempo } = rep.timeline.setup;
   const spot = weakSpot(rep.timeline, rep.result);
@@ -60,6 +61,7 @@ export function ResultView({ practice, rep, progressAtStart }: Props): ReactElem
           <Button
             icon="replay"
             label="Again"
+            busy={isStarting}
             onPress={() => start({ tempo })}
             style={styles.fill}
           />
