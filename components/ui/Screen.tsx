@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, space, usePalette } from '@/theme';
 import { Header, type HeaderProps } from './Header';
+import { Deferred } from './Deferred';
 
 interface Props extends HeaderProps {
   children?: ReactNode;
@@ -23,14 +24,16 @@ export function Screen({ children, footer, scrolls = true, ...header }: Props): 
     >
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <Header {...header} />
-        {scrolls ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        <Deferred>
+          {scrolls ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Deferred>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, radius, shadow, space, usePalette } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { Deferred } from './Deferred';
 
 interface Props {
   title: string;
@@ -37,19 +38,24 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <View
-          style={[styles.sheet, { backgroundColor: palette.surface, paddingBottom: insets.bottom }]}
-        >
-          <View style={styles.heading}>
-            <Text role="heading" variant="headlineSmall" numberOfLines={3} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+        <Deferred>
+          <View
+            style={[
+              styles.sheet,
+              { backgroundColor: palette.surface, paddingBottom: insets.bottom },
+            ]}
+          >
+            <View style={styles.heading}>
+              <Text role="heading" variant="headlineSmall" numberOfLines={3} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        </View>
+        </Deferred>
       </KeyboardAvoidingView>
     </Modal>
   );

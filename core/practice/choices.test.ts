@@ -1,6 +1,7 @@
 import { measureOf, musicOf } from '../music/testing/build';
 import { setupFrom } from './choices';
 import { sectionsOf } from './sections';
+import { measureLabels } from '../music/measureLabels';
 
 const measures = [
   measureOf([4]),
@@ -40,10 +41,10 @@ test('a loop in the ballad keeps the share of the written tempo, which is the go
 });
 
 test('sections run from one rehearsal mark to the next', () => {
-  expect(sectionsOf(measures)).toEqual([
+  expect(sectionsOf(measures, measureLabels(measures))).toEqual([
     { name: 'Top', loop: { start: 1, end: 1 } },
     { name: 'A', loop: { start: 2, end: 3 } },
     { name: 'A, 2nd time', loop: { start: 4, end: 4 } },
   ]);
-  expect(sectionsOf([measureOf([4])])).toEqual([]);
+  expect(sectionsOf([measureOf([4])], [{ number: '1', time: 1 }])).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { labelText, measureLabels } from '../music/measureLabels';
+import { labelText, type MeasureLabel } from '../music/measureLabels';
 import type { Measure } from '../music/types';
 import type { Loop } from '../timeline/types';
 
@@ -8,8 +8,10 @@ export interface Section {
 }
 
 /** From each rehearsal mark to the next. Whatever comes before the first is the top. */
-export function sectionsOf(measures: readonly Measure[]): Section[] {
-  const labels = measureLabels(measures);
+export function sectionsOf(
+  measures: readonly Measure[],
+  labels: readonly MeasureLabel[],
+): Section[] {
   const marks = measures.flatMap(({ rehearsal }, index) =>
     rehearsal ? [{ name: labelText({ ...labels[index], number: rehearsal }), index }] : [],
   );

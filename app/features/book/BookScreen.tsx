@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
@@ -13,10 +13,11 @@ const SECTIONS = [
 
 export function BookScreen({ navigation }: ScreenProps<'Book'>): ReactElement {
   const [section, setSection] = useState<keyof typeof CHAPTERS>('exercises');
+  const chapters = useDeferredValue(CHAPTERS[section]);
   return (
     <Screen title="Exercise book" onBack={navigation.goBack}>
       <Segmented label="Section" choices={SECTIONS} value={section} onChange={setSection} />
-      {CHAPTERS[section].map((chapter) => (
+      {chapters.map((chapter) => (
         <ChapterCard key={chapter.skill} {...chapter} />
       ))}
     </Screen>

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -11,13 +11,14 @@ import { type Credit, loadCredits } from '../credits';
 export function LicensesCard(): ReactElement {
   const credits = useQuery({ queryKey: ['credits'], queryFn: loadCredits, staleTime: Infinity });
   const [showsLibraries, setShowsLibraries] = useState(false);
+  const listsLibraries = useDeferredValue(showsLibraries);
   const [opened, setOpened] = useState<Credit | null>(null);
   if (!credits.data) return <Unloaded subject="the licenses" queries={[credits]} />;
 
   const { assets, libraries } = credits.data;
   return (
     <Card title="Licenses" flush>
-      {(showsLibraries ? [...assets, ...libraries] : assets).map((credit, index) => (
+      {(listsLibraries ? [...assets, ...libraries] : assets).map((credit, index) => (
         <Row
           key={index}
           title={credit.names.join(', ')}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,12 +10,13 @@ import { PieceOptions } from './PieceOptions';
 import { PieceRow } from './PieceRow';
 
 export function PieceList({ pieces }: { pieces: PieceSummary[] }): ReactElement {
-  const [drum, setDrum] = useState<Drum>();
+  const [chosenDrum, setDrum] = useState<Drum>();
+  const drum = useDeferredValue(chosenDrum);
   const [optionsOf, setOptionsOf] = useState<PieceSummary | null>(null);
   return (
     <>
       <View style={styles.filter}>
-        <DrumFilter value={drum} onChange={setDrum} />
+        <DrumFilter value={chosenDrum} onChange={setDrum} />
       </View>
       <FlatList
         data={pieces.filter(({ parts }) => !drum || parts.some((part) => part.drum === drum))}

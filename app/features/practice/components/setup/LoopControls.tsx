@@ -24,7 +24,7 @@ function hintFor(isWhole: boolean, awaitsSecondTap: boolean): string {
 
 export function LoopControls({ part, labels, picker }: Props): ReactElement {
   const palette = usePalette();
-  const sections = useMemo(() => sectionsOf(part.measures), [part]);
+  const sections = useMemo(() => sectionsOf(part.measures, labels), [part, labels]);
   const { loop } = picker;
   const isWhole = isWholePiece(loop, labels.length);
   return (

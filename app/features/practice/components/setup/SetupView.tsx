@@ -15,6 +15,7 @@ import { Controls } from './Controls';
 import { LoopControls } from './LoopControls';
 import { PiecePage } from './PiecePage';
 import { SeatPicker } from './SeatPicker';
+import { Deferred } from '@/components/ui/Deferred';
 
 /** The page and its controls: below it in portrait, beside it in landscape. */
 export function SetupView({ practice }: { practice: Practice }): ReactElement {
@@ -46,35 +47,43 @@ export function SetupView({ practice }: { practice: Practice }): ReactElement {
             </>
           }
         />
-        {!isLandscape && <View style={styles.seat}>{seat}</View>}
-        <RunNotices practice={practice} />
-        <Paper>
-          {(size) => (
-            <PiecePage
-              {...size}
-              part={part}
-              bassDrum={setup.bassDrum}
-              labels={labels}
-              loop={picker.loop}
-              focusIndex={picker.focusIndex}
-              onTapMeasure={picker.tapMeasure}
-            />
+        <Deferred>
+          {!isLandscape && <View style={styles.seat}>{seat}</View>}
+          <RunNotices practice={practice} />
+          <Paper>
+            {(size) => (
+              <PiecePage
+                {...size}
+                part={part}
+                bassDrum={setup.bassDrum}
+                labels={labels}
+                loop={picker.loop}
+                focusIndex={picker.focusIndex}
+                onTapMeasure={picker.tapMeasure}
+              />
+            )}
+          </Paper>
+        </Deferred>
+      </View>
+      <Deferred>
+        <View
+          style={[
+            styles.panel,
+            isLandscape ? styles.beside : styles.below,
+            { borderColor: border },
+          ]}
+        >
+          {isLandscape ? (
+            <ScrollView contentContainerStyle={styles.stack}>
+              {seat}
+              {loop}
+            </ScrollView>
+          ) : (
+            loop
           )}
-        </Paper>
-      </View>
-      <View
-        style={[styles.panel, isLandscape ? styles.beside : styles.below, { borderColor: border }]}
-      >
-        {isLandscape ? (
-          <ScrollView contentContainerStyle={styles.stack}>
-            {seat}
-            {loop}
-          </ScrollView>
-        ) : (
-          loop
-        )}
-        <Controls practice={practice} />
-      </View>
+          <Controls practice={practice} />
+        </View>
+      </Deferred>
     </KeyboardAvoidingView>
   );
 }
