@@ -1,5 +1,6 @@
 import { disk } from '@/services/storage/disk';
-import { type Folder, openFolder, type Slot } from '@/services/storage/folder';
+import { type Folder, openFolder } from '@/services/storage/folder';
+import type { Slot } from '@/services/storage/record';
 import { showError, showMessage } from './messages';
 
 /** The device's own records, or those of whoever is playing: an account or the guest. */

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import type { Slot } from '@/services/storage/folder';
+import type { Slot } from '@/services/storage/record';
 import { currentFolder, type Scope, watch } from './folders';
 import { showError } from './messages';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Slot } from './folder';
+import type { Slot } from './record';
 
 const accessSchema = z.object({
   account: z

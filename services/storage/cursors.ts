@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import type { Change, Slot } from './folder';
+import type { Change } from './folder';
+import type { Slot } from './record';
 import { findEntry, putEntry } from './library';
 
 // How far this device has read the server. Losing a cursor costs only a longer sync.

@@ -1,9 +1,11 @@
 import { levelOf } from '@/core/progress/xp';
-import { FORMAT_VERSION, type Reader } from './folder';
+import type { Reader } from './folder';
 import { readEveryRep } from './history';
 import { LIBRARY, readMusic } from './library';
 import { PROFILE } from './profile';
 import { TOTALS } from './progress';
+
+const EXPORT_FORMAT = 1;
 
 /** A player's profile, progress, own pieces and reps, as JSON. */
 export async function exportText(
@@ -16,7 +18,7 @@ export async function exportText(
     ({ summary }) => summary.ownerId === player.userId && !summary.deleted,
   );
   return JSON.stringify({
-    format: FORMAT_VERSION,
+    format: EXPORT_FORMAT,
     profile: { ...player, ...saved, ...edits, xpTotal, level: levelOf(xpTotal) },
     challenges: byChallenge,
     pieces: await Promise.all(

@@ -1,30 +1,7 @@
-import { z } from 'zod';
-import { hashText } from '@/core/hash';
 import type { Disk } from './diskType';
+import { decode, encode, type Slot } from './record';
 
-export const FORMAT_VERSION = 1;
 const SPARE = '.spare';
-const VALUE_KEY = '"value":';
-
-const envelopeSchema = z.object({
-  format: z.int(),
-  checksum: z.int().optional(),
-  value: z.unknown(),
-});
-
-/** Where one record is kept, and its shape. */
-export interface Slot<Value> {
-  key: string;
-  /** Names the record in a message: "your profile". */
-  label: string;
-  schema: z.ZodType<Value>;
-  /** What it reads as when it is missing or damaged. */
-  empty: Value;
-  /** Written twice, because other records can't be found without it. */
-  hasSpare?: true;
-  /** Too large to check on each read. Only valid values are written, and a checksum vouches for them. */
-  hasChecksum?: true;
-}
 
 export interface Reader {
   read: <Value>(slot: Slot<Value>) => Promise<Value>;
@@ -52,32 +29,6 @@ interface Draft {
   slot: Slot<unknown>;
   /** Undefined removes the record. */
   value: unknown;
-}
-
-function encode(value: unknown, { hasChecksum }: Slot<unknown>): string {
-  const json = JSON.stringify(value);
-  const checksum = hasChecksum ? `"checksum":${hashText(json)},` : '';
-  return `{"format":${FORMAT_VERSION},${checksum}${VALUE_KEY}${json}}`;
-}
-
-function isAsWritten(text: string, checksum?: number): boolean {
-  if (checksum === undefined) return false;
-  return checksum === hashText(text.slice(text.indexOf(VALUE_KEY) + VALUE_KEY.length, -1));
-}
-
-/** Undefined for a missing or damaged record. */
-function decode<Value>(text: string | null, { schema }: Slot<Value>): Value | undefined {
-  if (text === null) return undefined;
-  let envelope;
-  try {
-    envelope = envelopeSchema.parse(JSON.parse(text));
-  } catch {
-    return undefined;
-  }
-  if (envelope.format > FORMAT_VERSION)
-    throw new Error('A newer version of Tapoff saved this. Update the app to open it.');
-  if (isAsWritten(text, envelope.checksum)) return envelope.value as Value;
-  return schema.safeParse(envelope.value).data;
 }
 
 export function openFolder(disk: Disk, path: string, listener: FolderListener): Folder {

@@ -1,4 +1,5 @@
-import type { Folder, Reader, Slot } from './folder';
+import type { Folder, Reader } from './folder';
+import type { Slot } from './record';
 import { readEveryRep, unknownReps } from './history';
 import { findEntry, LIBRARY, PRIVATE, putEntry, readMusic } from './library';
 import { enqueue, recordRep } from './outbox';

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { bestsAfter, type BestTempo } from '@/core/progress/bests';
 import type { Rep } from '@/core/progress/rep';
 import { repSchema } from '@/core/progress/repSchema';
-import type { Change, Reader, Slot } from './folder';
+import type { Change, Reader } from './folder';
+import type { Slot } from './record';
 
 const REPS_PER_PAGE = 25;
 const RECENT_PIECES = 20;

@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { musicSchema, partInfoSchema } from '@/core/music/schema';
 import { summarize } from '@/core/music/summary';
 import { type Music, type Piece, type PieceSummary, VISIBILITIES } from '@/core/music/types';
-import type { Change, Reader, Slot } from './folder';
+import type { Change, Reader } from './folder';
+import type { Slot } from './record';
+import { PACKED_MUSIC } from './packedMusic';
 
 export type Sharing = Pick<Piece, 'visibility' | 'lineId' | 'deleted'>;
 
@@ -51,7 +53,7 @@ function musicSlot({ id, title }: PieceSummary): Slot<Music | null> {
     label: `“${title}”`,
     schema: musicSchema,
     empty: null,
-    hasChecksum: true,
+    packing: PACKED_MUSIC,
   };
 }
 

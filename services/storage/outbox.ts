@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { Rep } from '@/core/progress/rep';
 import { repSchema } from '@/core/progress/repSchema';
-import type { Change, Reader, Slot } from './folder';
+import type { Change, Reader } from './folder';
+import type { Slot } from './record';
 import { addToHistory, markSynced, unknownReps } from './history';
 import { addToProgress } from './progress';
 

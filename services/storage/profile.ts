@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { type Profile, profileSchema } from '@/core/cloud/users';
 import { DEFAULT_TEMPO_STEP } from '@/core/music/tempo';
-import type { Change, Slot } from './folder';
+import type { Change } from './folder';
+import type { Slot } from './record';
 
 /** The name is empty for a guest, and until Profile setup. */
 const savedSchema = profileSchema.extend({ displayName: z.string() });

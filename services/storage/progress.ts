@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { advanceChallenges, challengesOf } from '@/core/progress/challenges';
 import type { Rep } from '@/core/progress/rep';
 import { weekStartOf } from '@/core/progress/weeks';
-import type { Change, Slot } from './folder';
+import type { Change } from './folder';
+import type { Slot } from './record';
 
 const totalsSchema = z.object({
   xpTotal: z.int(),
