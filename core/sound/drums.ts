@@ -35,42 +35,47 @@ function headOf(part: Part, drumNumber: number): SampleName {
 function samplesOf(
   { drum }: Part,
   event: MusicEvent,
-  head: SampleName,
+  heads: SampleName[],
   isShot: boolean,
 ): SampleName[] {
   if (event.click) return [event.click === 'stick' ? 'stickClick' : RIMS[drum]];
-  if (drum !== 'snare') return isShot ? [head, RIMS[drum]] : [head];
+  if (drum !== 'snare') return isShot ? [...heads, RIMS[drum]] : heads;
   if (isShot) return ['snareShot'];
-  return [event.buzz ? 'snareBuzz' : head];
+  return event.buzz ? ['snareBuzz'] : heads;
 }
 
-/** One stroke at forte, with its grace notes and bounces, on some or all of its note's drums. */
-export function strokeSounds(part: Part, stroke: Stroke, drums: number[]): Sound[] {
+/** One stroke, with its grace notes and bounces, on some or all of its note's drums. Forte is 1. */
+export function addStrokeSounds(
+  sounds: Sound[],
+  part: Part,
+  stroke: Stroke,
+  drums: number[],
+  level: number,
+): void {
+  if (drums.length === 0 || level === 0) return;
   const { event, seconds, lengthSeconds, strokeIndex } = stroke;
   const isWholeLine = part.drum === 'bass' && drums.length > 3;
-  const heads = isWholeLine ? (['bassUnison'] as const) : drums.map((drum) => headOf(part, drum));
-  const strike = (at: number, height: number, isShot: boolean): Sound[] => {
-    const samples = [...new Set(heads.flatMap((head) => samplesOf(part, event, head, isShot)))];
-    return samples.map((sample) => ({
-      seconds: at,
-      sample,
-      gain: height / Math.sqrt(samples.length),
-    }));
+  const heads: SampleName[] = isWholeLine
+    ? ['bassUnison']
+    : drums.map((drum) => headOf(part, drum));
+  const strike = (at: number, height: number, samples: SampleName[]): void => {
+    const gain = (level * height) / Math.sqrt(samples.length);
+    for (const sample of samples) sounds.push({ seconds: at, sample, gain });
   };
 
-  const graces = strokeIndex === 0 ? (event.graces ?? []) : [];
-  const sounds = graces.map(({ drum }, i): Sound => ({
-    seconds: seconds - (graces.length - i) * GRACE_GAP_SECONDS,
-    sample: drum ? headOf(part, drum) : heads[0],
-    gain: HEIGHTS.grace,
-  }));
-  sounds.push(...strike(seconds, heightOf(stroke), event.rim && strokeIndex === 0));
-  if (event.buzz) {
-    const { gapSeconds, share } = BUZZES[part.drum];
-    const count = Math.round(lengthSeconds / gapSeconds);
-    for (let i = 1; i < count; i++) {
-      sounds.push(...strike(seconds + (i * lengthSeconds) / count, share * HEIGHTS.tap, false));
-    }
+  if (strokeIndex === 0) {
+    event.graces?.forEach(({ drum }, i, { length }) =>
+      strike(seconds - (length - i) * GRACE_GAP_SECONDS, HEIGHTS.grace, [
+        drum ? headOf(part, drum) : heads[0],
+      ]),
+    );
   }
-  return sounds;
+  strike(seconds, heightOf(stroke), samplesOf(part, event, heads, event.rim && strokeIndex === 0));
+  if (!event.buzz) return;
+
+  const { gapSeconds, share } = BUZZES[part.drum];
+  const count = Math.round(lengthSeconds / gapSeconds);
+  const bounce = samplesOf(part, event, heads, false);
+  for (let i = 1; i < count; i++)
+    strike(seconds + (i * lengthSeconds) / count, share * HEIGHTS.tap, bounce);
 }

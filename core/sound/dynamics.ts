@@ -23,7 +23,7 @@ function stepAfter(mark: string | null | undefined): number | null {
 
 /** Whether the mark stresses its own note, as `sfz` and `fp` do. */
 export function isForced(mark: string | null): boolean {
-  return /^(?:sf|rf|f+[zp])/.test(mark ?? '');
+  return mark !== null && /^(?:sf|rf|f+[zp])/.test(mark);
 }
 
 /** Ramps the hairpin that opens at `first`. Returns the place after it and the level reached. */
@@ -50,22 +50,26 @@ function rampHairpin(places: Place[], first: number, from: number): [number, num
   return [end, to];
 }
 
-/** Each event's gain from the part's marks and hairpins, by measure and event. Forte is 1. */
-export function dynamicGains({ measures }: Part): number[][] {
-  let measureStart = 0;
-  const byMeasure = measures.map((measure) => {
-    const start = measureStart;
-    measureStart += measureLength(measure);
-    return measure.events.map((event): Place => ({ event, quarters: start + event.beat, step: 0 }));
-  });
-
-  const places = byMeasure.flat();
+/** Gives any event's gain from the part's marks and hairpins. Forte is 1. */
+export function dynamicGains({
+  measures,
+}: Part): (measureIndex: number, eventIndex: number) => number {
+  const places: Place[] = [];
+  const firstPlaces: number[] = [];
+  let start = 0;
+  for (const measure of measures) {
+    firstPlaces.push(places.length);
+    for (const event of measure.events)
+      places.push({ event, quarters: start + event.beat, step: 0 });
+    start += measureLength(measure);
+  }
   for (let i = 0, step = UNMARKED_STEP; i < places.length;) {
     step = stepAfter(places[i].event.dynamic) ?? step;
     if (places[i].event.hairpin) [i, step] = rampHairpin(places, i, step);
     else places[i++].step = step;
   }
-  return byMeasure.map((row) =>
-    row.map(({ step }) => 10 ** (((step - UNMARKED_STEP) * STEP_DB) / 20)),
-  );
+  return (measureIndex, eventIndex) => {
+    const { step } = places[firstPlaces[measureIndex] + eventIndex];
+    return 10 ** (((step - UNMARKED_STEP) * STEP_DB) / 20);
+  };
 }

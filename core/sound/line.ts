@@ -3,37 +3,46 @@ import { drumsStruck } from '../music/kit';
 import type { Part } from '../music/types';
 import { partStrokes } from '../timeline/strokes';
 import type { Timeline } from '../timeline/types';
-import { type Stroke, strokeSounds } from './drums';
+import { addStrokeSounds, type Stroke } from './drums';
 import { dynamicGains } from './dynamics';
 import type { Mix } from './mix';
-import { amplified, type Sound } from './samples';
+import { type Sound } from './samples';
 
-/** A stroke at its levels. The player of one bass drum hears the others as the line. */
-function mixedStroke({ setup }: Timeline, mix: Mix, part: Part, stroke: Stroke): Sound[] {
-  const { partId, bassDrum } = setup;
-  const drums = drumsStruck(stroke.event, part);
-  const own = part.id === partId ? drums.filter((drum) => drum === (bassDrum ?? drum)) : [];
-  const others = drums.filter((drum) => !own.includes(drum));
-  const play = (some: number[], level: number): Sound[] =>
-    some.length === 0
-      ? []
-      : amplified(strokeSounds(part, stroke, some), level * Math.sqrt(some.length / drums.length));
-  return [...play(own, mix.ownLevel), ...play(others, mix.lineLevel)];
+type Player = (stroke: Stroke, gain: number) => void;
+
+/** Adds a part's strokes at its level. The player of one bass drum hears the others as the line. */
+function playerOf(part: Part, { setup }: Timeline, mix: Mix, sounds: Sound[]): Player {
+  const isOwn = (drum: number): boolean =>
+    part.id === setup.partId && drum === (setup.bassDrum ?? drum);
+  return (stroke, gain) => {
+    const drums = drumsStruck(stroke.event, part);
+    const play = (some: number[], level: number): void =>
+      addStrokeSounds(
+        sounds,
+        part,
+        stroke,
+        some,
+        gain * level * Math.sqrt(some.length / drums.length),
+      );
+    play(drums.filter(isOwn), mix.ownLevel);
+    play(
+      drums.filter((drum) => !isOwn(drum)),
+      mix.lineLevel,
+    );
+  };
 }
 
 /** Every part through one pass, in pass time. */
 export function lineSounds(timeline: Timeline, mix: Mix): Sound[] {
-  return timeline.music.parts.flatMap((part) => {
-    const gains = dynamicGains(part);
-    return partStrokes(part, timeline.setup.loop, timeline.secondsAt)
-      .filter(({ event }) => !event.cue)
-      .flatMap((stroke) =>
-        amplified(
-          mixedStroke(timeline, mix, part, stroke),
-          gains[stroke.measureIndex][stroke.eventIndex],
-        ),
-      );
-  });
+  const sounds: Sound[] = [];
+  for (const part of timeline.music.parts) {
+    const play = playerOf(part, timeline, mix, sounds);
+    const gainAt = dynamicGains(part);
+    for (const stroke of partStrokes(part, timeline.setup.loop, timeline.secondsAt)) {
+      if (!stroke.event.cue) play(stroke, gainAt(stroke.measureIndex, stroke.eventIndex));
+    }
+  }
+  return sounds;
 }
 
 /** The whole line's last note. */
@@ -44,5 +53,7 @@ export function releaseSounds(timeline: Timeline, mix: Mix, seconds: number): So
     strokeIndex: 0,
     event: note(0, 1, { tenuto: true }),
   };
-  return timeline.music.parts.flatMap((part) => mixedStroke(timeline, mix, part, release));
+  const sounds: Sound[] = [];
+  for (const part of timeline.music.parts) playerOf(part, timeline, mix, sounds)(release, 1);
+  return sounds;
 }
