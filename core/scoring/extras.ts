@@ -29,7 +29,13 @@ function unexcused(onsets: readonly number[], excuses: Excuse[]): number[] {
 
 /** The onsets that are neither a scored stroke, a buzz's bounce, a grace note nor a free stroke. */
 export function extraOnsets(written: WrittenStrokes, onsets: number[], pairs: Pair[]): number[] {
-  const matched = pairs.map(({ onset }) => ({ from: onset, to: onset, onsets: 1 }));
+  let paired = 0;
+  const unmatched = onsets.filter((onset) => {
+    const isPaired = onset === pairs[paired]?.onset;
+    if (isPaired) paired++;
+    return !isPaired;
+  });
+
   const bounces: Excuse[] = [];
   const graces: Excuse[] = [];
   for (const { place, onset } of pairs) {
@@ -48,5 +54,5 @@ export function extraOnsets(written: WrittenStrokes, onsets: number[], pairs: Pa
     const seconds = written.secondsAt(place);
     free.push({ from: seconds - WINDOW_SECONDS, to: seconds + WINDOW_SECONDS, onsets: 1 });
   }
-  return [matched, bounces, graces, free].reduce(unexcused, onsets);
+  return [bounces, graces, free].reduce(unexcused, unmatched);
 }

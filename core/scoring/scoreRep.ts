@@ -1,47 +1,25 @@
 import { isClean } from '../progress/clean';
 import type { PlayedRep } from '../progress/rep';
 import { repXp } from '../progress/xp';
-import { lastIndexAtOrBefore } from '../sorted';
-import { mean, standardDeviation, sum } from '../statistics';
+import { mean, standardDeviation } from '../statistics';
 import { isWholePiece } from '../timeline/loop';
 import { passStart } from '../timeline/timeline';
 import type { Timeline } from '../timeline/types';
-import { creditFor, scorePercent, WINDOW_SECONDS } from './credit';
+import { WINDOW_SECONDS } from './credit';
 import { extraOnsets } from './extras';
-import { Matcher } from './matcher';
+import { Matcher, type Pair } from './matcher';
 import { scoredPasses } from './passes';
-import type { MeasureResult, RepCounts, RepResult, StrokeResult, Uncounted } from './types';
+import type { RepResult, StrokeResult, Uncounted } from './types';
 import { WrittenStrokes } from './writtenStrokes';
+import { tally } from './tally';
 
-function countsOf(strokes: StrokeResult[], extra: number): RepCounts {
-  const tally = { hit: 0, early: 0, late: 0, missed: 0, free: 0 };
-  for (const { verdict } of strokes) tally[verdict]++;
-  const { hit: hits, early, late, missed, free } = tally;
-  const notes = strokes.length - free;
-  const credit = sum(strokes.map(({ errorMs }) => (errorMs === null ? 0 : creditFor(errorMs))));
-  const scorePct = notes > 0 ? scorePercent(credit, extra, notes) : 0;
-  return { notes, hits, early, late, missed, extra, scorePct };
-}
-
-function measureResults(
-  timeline: Timeline,
-  strokes: StrokeResult[],
-  extras: number[],
-): MeasureResult[] {
-  const { measures } = timeline;
-  const strokesIn = measures.map((): StrokeResult[] => []);
-  for (const stroke of strokes) {
-    strokesIn[timeline.strokes[stroke.strokeIndex].measureIndex - measures[0].index].push(stroke);
+function strokeResults(written: WrittenStrokes, pairs: Pair[]): StrokeResult[] {
+  const strokes: StrokeResult[] = [];
+  for (let place = 0, next = 0; place < written.count; place++) {
+    const errorMs = pairs[next]?.place === place ? pairs[next++].errorMs : null;
+    strokes.push(written.resultAt(place, errorMs));
   }
-  const extrasIn = measures.map(() => 0);
-  for (const onset of extras) {
-    const passTime = Math.max(0, onset - timeline.startSeconds) % timeline.passSeconds;
-    extrasIn[lastIndexAtOrBefore(measures, passTime, ({ startSeconds }) => startSeconds)]++;
-  }
-  return measures.map(({ index }, i) => {
-    const { notes, scorePct } = countsOf(strokesIn[i], extrasIn[i]);
-    return { index, notes, scorePct: notes > 0 ? scorePct : null };
-  });
+  return strokes;
 }
 
 function whyUncounted(
@@ -77,12 +55,9 @@ export function scoreRep(
   const isRelease = (onset: number): boolean => onset >= end - WINDOW_SECONDS;
   const extras = extraOnsets(written, heard, pairs).filter((onset) => !isRelease(onset));
 
-  const errorsByPlace = Array<number | null>(written.count).fill(null);
-  for (const { place, errorMs } of pairs) errorsByPlace[place] = errorMs;
-  const strokes = errorsByPlace.map((errorMs, place) => written.resultAt(place, errorMs));
+  const strokes = strokeResults(written, pairs);
   const errors = pairs.map(({ errorMs }) => errorMs);
-  const counts = countsOf(strokes, extras.length);
-  const measures = measureResults(timeline, strokes, extras);
+  const { measures, ...counts } = tally(timeline, strokes, extras);
   const uncounted = whyUncounted(timeline, passes, passes > 0 ? heard : onsets, stoppedSeconds);
   return {
     ...counts,
