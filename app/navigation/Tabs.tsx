@@ -12,6 +12,10 @@ import { LibraryScreen } from '../features/library/LibraryScreen';
 import { LinesScreen } from '../features/lines/LinesScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import type { TabRoutes } from './routes';
+import { enableScreens } from 'react-native-screens';
+
+// Phones do this unasked. In a browser, a tab that was left would stay drawn and take the keyboard.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const BAR_HEIGHT = 58;
