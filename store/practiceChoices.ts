@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Choices } from '@/core/practice/choices';
 import { persistedStore } from './persisted';
+import { shallow } from 'zustand/shallow';
 
 interface PracticeChoices {
   byPiece: Partial<Record<string, Choices>>;
@@ -27,9 +28,14 @@ export const usePracticeChoices = persistedStore<PracticeChoices>({
   initial: { byPiece: {}, lastBassDrum: null },
 });
 
-export function choose(pieceId: string, changes: Choices): void {
-  usePracticeChoices.setState(({ byPiece, lastBassDrum }) => ({
-    byPiece: { ...byPiece, [pieceId]: { ...byPiece[pieceId], ...changes } },
+/** Returns all of the piece's choices. */
+export function choose(pieceId: string, changes: Choices): Choices {
+  const { byPiece, lastBassDrum } = usePracticeChoices.getState();
+  const choices = { ...byPiece[pieceId], ...changes };
+  if (shallow(choices, byPiece[pieceId] ?? {})) return choices;
+  usePracticeChoices.setState({
+    byPiece: { ...byPiece, [pieceId]: choices },
     lastBassDrum: changes.bassDrum === undefined ? lastBassDrum : changes.bassDrum,
-  }));
+  });
+  return choices;
 }

@@ -21,15 +21,16 @@ const loadSounds = sampleLoader(async (name) => {
   await new Promise((resolve) => setTimeout(resolve));
   const response = await fetch(Asset.fromModule(SOUND_FILES[name]).uri);
   if (!response.ok) throw new Error(`The sound ${name} did not load.`);
-  return response.blob();
+  return response.arrayBuffer();
 });
 
 function openDevice(events: DeviceEvents): AudioDevice {
   const context = new AudioContext();
   const closing = new AbortController();
   const inTurn = takeTurns();
+  // Decoding empties the bytes that it is given, so it gets a copy.
   const decodeSounds = sampleLoader(async (name) =>
-    context.decodeAudioData(await (await loadSounds())[name].arrayBuffer()),
+    context.decodeAudioData((await loadSounds())[name].slice(0)),
   );
   let sampler: Sampler | null = null;
   let microphone: Microphone = 'off';
@@ -41,8 +42,8 @@ function openDevice(events: DeviceEvents): AudioDevice {
       audioSession.type = wantsMicrophone ? 'play-and-record' : 'playback';
     }
     // The context may start only while the tap on Start is fresh.
-    const [buffers] = await Promise.all([decodeSounds(), context.resume()]);
-    sampler ??= samplerOf(context, buffers);
+    await context.resume();
+    sampler ??= samplerOf(context, await decodeSounds());
     if (wantsMicrophone && microphone !== 'on') {
       microphone = await startBrowserMicrophone(context, events, closing.signal);
     }

@@ -43,12 +43,7 @@ export function CalibrationScreen({ navigation }: ScreenProps<'Calibration'>): R
   const [chosenMethod, chooseMethod] = useState<CalibrationMethod>('taps');
 
   useFocusEffect(warmUpAudio);
-  useFocusEffect(
-    useCallback(() => {
-      void monitorMicrophone();
-      return leaveCalibration;
-    }, []),
-  );
+  useFocusEffect(useCallback(() => leaveCalibration, []));
 
   const kind = output?.kind ?? chosenKind ?? (output && routeOf(output)?.kind) ?? 'wired';
   const isSpeaker = kind === 'speaker';

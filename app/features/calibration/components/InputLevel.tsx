@@ -1,16 +1,19 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
-import { useCalibration } from '@/store/calibration';
+import { monitorMicrophone, useCalibration } from '@/store/calibration';
 import { space, usePalette } from '@/theme';
 
 const RANGE_DB = 60;
 
+/** Turns the microphone on, and shows how much it hears. */
 export function InputLevel(): ReactElement {
   const palette = usePalette();
   const peakDb = 20 * Math.log10(useCalibration(({ peak }) => peak));
+  useFocusEffect(useCallback(() => void monitorMicrophone(), []));
   return (
     <View style={styles.row}>
       <Icon name="microphone" color={palette.textMuted} size={20} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PartExcerpt } from '@/components/notation/PartExcerpt';
 import { Field } from '@/components/ui/Field';
@@ -23,6 +23,13 @@ export function MeasurePanel(editing: Editing): ReactElement {
   const { parts } = draft.music;
   const { partIndex, measureIndex } = draft.cursor;
   const measureCount = partAt(draft).measures.length;
+  // Another measure takes a while to draw, so its number shows first.
+  const drawn = useDeferredValue(draft);
+  const shown = drawn.cursor.measureIndex === measureIndex ? draft : drawn;
+  const chooseSlot = (beat: number): void =>
+    update((latest) =>
+      latest.music === shown.music ? select(latest, { ...shown.cursor, beat }) : latest,
+    );
   return (
     <View style={[styles.panel, { backgroundColor: palette.paper }]}>
       {parts.length > 1 && (
@@ -35,9 +42,13 @@ export function MeasurePanel(editing: Editing): ReactElement {
       )}
       <MeasureBar {...editing} />
       <View style={styles.staff}>
-        <PartExcerpt part={partAt(draft)} firstIndex={measureIndex} lastIndex={measureIndex} />
+        <PartExcerpt
+          part={partAt(shown)}
+          firstIndex={shown.cursor.measureIndex}
+          lastIndex={shown.cursor.measureIndex}
+        />
       </View>
-      <SlotGrid {...editing} />
+      <SlotGrid place={shown} onChoose={chooseSlot} />
       <Text variant="bodySmall" tone="textMuted" centered style={styles.hint}>
         Pick a note value and tap out the sticking. Fill repeats it.
       </Text>

@@ -2,14 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { select } from '@/core/music/edits/draft';
-import { partAt, slotsAt } from '@/core/music/edits/slots';
+import { partAt, type Place, slotsAt } from '@/core/music/edits/slots';
 import { beatsOfMeasure } from '@/core/music/meter';
 import { exact } from '@/core/music/quarters';
 import type { MusicEvent, Part } from '@/core/music/types';
 import { radius, space, usePalette } from '@/theme';
-import type { Editing } from '../hooks/useDraft';
 import { countOf, describeSlot, drumsText } from '../slotWords';
+
+interface Props {
+  place: Place;
+  onChoose: (beat: number) => void;
+}
 
 interface SlotProps {
   slot: MusicEvent;
@@ -21,6 +24,7 @@ interface SlotProps {
 
 function Slot({ slot, part, count, isChosen, onPress }: SlotProps): ReactElement {
   const palette = usePalette();
+  const drums = drumsText(slot, part);
   const quiet = isChosen ? 'onPrimary' : 'textMuted';
   return (
     <Touchable
@@ -36,35 +40,37 @@ function Slot({ slot, part, count, isChosen, onPress }: SlotProps): ReactElement
       <Text variant="titleMedium" tone={slot.rest || isChosen ? quiet : 'text'}>
         {slot.accent && '>'}
         {slot.rest ? '–' : (slot.sticking ?? '•')}
-        <Text variant="labelSmall" tone={quiet}>
-          {drumsText(slot, part)}
-        </Text>
+        {drums !== '' && (
+          <Text variant="labelSmall" tone={quiet}>
+            {drums}
+          </Text>
+        )}
       </Text>
     </Touchable>
   );
 }
 
 /** The chosen measure as slots to tap, in a box for each beat. */
-export function SlotGrid({ draft, update }: Editing): ReactElement {
+export function SlotGrid({ place, onChoose }: Props): ReactElement {
   const palette = usePalette();
-  const part = partAt(draft);
-  const slots = slotsAt(draft);
+  const part = partAt(place);
+  const slots = slotsAt(place);
   return (
     <View role="radiogroup" aria-label="Slots" style={styles.grid}>
-      {beatsOfMeasure(part.measures, draft.cursor.measureIndex).map((beat) => (
+      {beatsOfMeasure(part.measures, place.cursor.measureIndex).map((beat) => (
         <View key={beat.start} style={[styles.beat, { backgroundColor: palette.well }]}>
           {slots
             .filter(
               (slot) => slot.beat >= beat.start && slot.beat < exact(beat.start + beat.length),
             )
-            .map((slot) => (
+            .map((slot, i) => (
               <Slot
-                key={slot.beat}
+                key={i}
                 slot={slot}
                 part={part}
                 count={countOf(slot, beat)}
-                isChosen={slot.beat === draft.cursor.beat}
-                onPress={() => update(select, { beat: slot.beat })}
+                isChosen={slot.beat === place.cursor.beat}
+                onPress={() => onChoose(slot.beat)}
               />
             ))}
         </View>

@@ -10,6 +10,7 @@ import { choose, usePracticeChoices } from '@/store/practiceChoices';
 import { usePracticeOptions } from '@/store/practiceOptions';
 import { startRun } from '@/store/practiceRun';
 import { useSession } from '@/store/session';
+import { measureCount } from '@/core/music/summary';
 
 export interface SetupChanges {
   partId?: string;
@@ -39,28 +40,24 @@ export function usePractice(piece: Piece): Practice {
   const primaryDrum = useSession(({ profile }) => profile.primaryDrum);
   const tempoStep = useSession(({ profile }) => profile.tempoStep);
 
-  const usual = useMemo(
-    () => ({
-      drum: primaryDrum,
-      bassDrum: lastBassDrum,
-      goalTempo: bookEntry(piece.id)?.goalTempo,
-    }),
-    [primaryDrum, lastBassDrum, piece.id],
-  );
-  const { goalTempo, ...setup } = useMemo(
-    () => setupFrom(piece, choices ?? {}, usual),
-    [piece, choices, usual],
-  );
+  const usual = {
+    drum: primaryDrum,
+    bassDrum: lastBassDrum,
+    goalTempo: bookEntry(piece.id)?.goalTempo,
+  };
+  const { goalTempo, ...setup } = setupFrom(piece, choices ?? {}, usual);
   const [part] = piece.parts.filter(({ id }) => id === setup.partId);
+  const { start, end } = setup.loop;
+  // The same object until it moves, so that a new tempo doesn't draw the page again.
+  const steadyLoop = useMemo(() => ({ start, end }), [start, end]);
 
   function change({ loop, tempo, goalTempo: goal, ...seat }: SetupChanges): Choices {
-    const measureIndex = (loop ?? setup.loop).start - 1;
-    const changed: Choices = { ...choices, ...seat };
-    if (loop) changed.loop = isWholePiece(loop, part.measures.length) ? null : loop;
+    const measureIndex = (loop?.start ?? start) - 1;
+    const changed: Choices = seat;
+    if (loop) changed.loop = isWholePiece(loop, measureCount(piece)) ? null : loop;
     if (tempo !== undefined) changed.tempo = { tempo: clampTempo(tempo), measureIndex };
     if (goal !== undefined) changed.goal = { tempo: goal, measureIndex };
-    choose(piece.id, changed);
-    return changed;
+    return choose(piece.id, changed);
   }
 
   function run(changes: SetupChanges, scored: boolean): void {
@@ -79,7 +76,7 @@ export function usePractice(piece: Piece): Practice {
   return {
     piece,
     part,
-    setup: { ...setup, countInMeasures },
+    setup: { ...setup, loop: steadyLoop, countInMeasures },
     goalTempo,
     tempoStep,
     change,

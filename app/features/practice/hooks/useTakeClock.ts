@@ -1,9 +1,8 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { type SharedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import type { Take } from '@/services/audio/take';
 
 export const RESYNC_EVERY_MS = 100;
-const CHECK_EVERY_MS = 20;
 
 function offsetFromWallClock(take: Take): number {
   return take.playedSeconds() - Date.now() / 1000;
@@ -19,18 +18,4 @@ export function useTakeClock(take: Take): SharedValue<number> {
     return () => clearInterval(timer);
   }, [take, offset]);
   return seconds;
-}
-
-/** Asking for frames instead would make a browser redo its styles and layers for each one. */
-function keepChecking(listener: () => void): () => void {
-  const timer = setInterval(listener, CHECK_EVERY_MS);
-  return () => clearInterval(timer);
-}
-
-/** Something that changes now and then during a take. It renders only when it does. */
-export function useTakeValue<Value extends number | string>(
-  take: Take,
-  valueAt: (repSeconds: number) => Value,
-): Value {
-  return useSyncExternalStore(keepChecking, () => valueAt(take.playedSeconds()));
 }

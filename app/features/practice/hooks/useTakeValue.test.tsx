@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { memo } from 'react';
 import { Text } from 'react-native';
-import { useTakeValue } from './useTakeClock';
+import { useTakeValue } from './useTakeValue';
 
 jest.useFakeTimers();
 
@@ -15,6 +15,6 @@ test('a value follows the take, also after turning the phone has changed the pag
   render(<Line take={take} lineSeconds={2} />);
   screen.rerender(<Line take={take} lineSeconds={4} />);
   take.playedSeconds.mockReturnValue(12);
-  act(() => jest.advanceTimersByTime(20));
+  act(() => jest.advanceTimersByTime(40));
   expect(screen.getByText(/Line/)).toHaveTextContent('Line 3');
 });

@@ -5,7 +5,8 @@ import { stepAt } from '@/core/reel/sprites';
 import type { Overlay } from '@/core/reel/types';
 import type { Take } from '@/services/audio/take';
 import type { Scene } from '@/store/reelShoot';
-import { useTakeClock, useTakeValue } from '../../practice/hooks/useTakeClock';
+import { useTakeClock } from '../../practice/hooks/useTakeClock';
+import { useTakeValue } from '../../practice/hooks/useTakeValue';
 import { SpriteView } from './SpriteView';
 
 interface Drawn {

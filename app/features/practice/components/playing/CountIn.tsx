@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { lastIndexAtOrBefore } from '@/core/sorted';
 import type { RunningSet } from '@/store/practiceSet';
 import { font, radius, shadow, space, usePalette } from '@/theme';
-import { useTakeValue } from '../../hooks/useTakeClock';
+import { useTakeValue } from '../../hooks/useTakeValue';
 
 /** The count, in the corner furthest from the first notes. */
 export function CountIn({ set: { timeline, take } }: { set: RunningSet }): ReactElement | null {

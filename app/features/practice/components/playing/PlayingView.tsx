@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useTransition } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +13,7 @@ import { TempoStepper } from '../TempoStepper';
 import { CountIn } from './CountIn';
 import { RollingPage } from './RollingPage';
 import { Whereabouts } from './Whereabouts';
+import { afterPaint } from '@/components/ui/afterPaint';
 
 interface Props {
   practice: Practice;
@@ -23,6 +24,9 @@ interface Props {
 export function PlayingView({ practice, set, onStepTempo }: Props): ReactElement {
   const { border } = usePalette();
   const isLandscape = useIsLandscape();
+  const [isStopping, startStopping] = useTransition();
+  // A long rep takes a moment to score.
+  const stop = (): void => startStopping(() => afterPaint().then(stopRun));
   const { part, setup } = set.timeline;
   const heading = (
     <View style={isLandscape ? styles.fill : [styles.heading, { borderColor: border }]}>
@@ -58,7 +62,13 @@ export function PlayingView({ practice, set, onStepTempo }: Props): ReactElement
               {setup.tempo}
             </Text>
           </TempoStepper>
-          <Button icon="stop" label="Stop" onPress={stopRun} style={!isLandscape && styles.fill} />
+          <Button
+            icon="stop"
+            label="Stop"
+            busy={isStopping}
+            onPress={stop}
+            style={!isLandscape && styles.fill}
+          />
         </View>
       </View>
     </>

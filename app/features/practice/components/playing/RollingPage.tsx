@@ -6,7 +6,7 @@ import { PLAYHEAD, ScoreRoll } from '@/core/practice/scoreRoll';
 import type { RunningSet } from '@/store/practiceSet';
 import { radius, usePalette } from '@/theme';
 import { useSpacePx } from '../../hooks/useSpacePx';
-import { useTakeValue } from '../../hooks/useTakeClock';
+import { useTakeValue } from '../../hooks/useTakeValue';
 import { PAGE_MARGIN } from '../page/Paper';
 import { Moving } from './Moving';
 import { RollingLine } from './RollingLine';

@@ -4,7 +4,7 @@ import { labelText, measureLabels } from '@/core/music/measureLabels';
 import { measureIndexAt, passesDone, passStart } from '@/core/timeline/timeline';
 import type { RunningSet } from '@/store/practiceSet';
 import { ONE_LINE_TEXT_SCALE } from '@/theme';
-import { useTakeValue } from '../../hooks/useTakeClock';
+import { useTakeValue } from '../../hooks/useTakeValue';
 
 /** Which pass and measure are being played. */
 export function Whereabouts({

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
-import { MAX_TEMPO } from '@/core/music/tempo';
-import { weakSpot } from '@/core/scoring/weakSpot';
-import { closeRun, useRun } from '@/store/practiceRun';
+import { closeRun } from '@/store/practiceRun';
 import type { ScoredRep } from '@/store/practiceSet';
 import type { Progress } from '@/store/progress';
-import { space, usePalette } from '@/theme';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { Practice } from '../../hooks/usePractice';
-import { Paper } from '../page/Paper';
 import { RunNotices } from '../RunNotices';
 import { Report } from './Report';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Deferred } from '@/components/ui/Deferred';
+import { PAGE_MARGIN } from '../page/Paper';
+import { ResultActions } from './ResultActions';
 
 interface Props {
   practice: Practice;
@@ -21,63 +19,21 @@ interface Props {
 }
 
 export function ResultView({ practice, rep, progressAtStart }: Props): ReactElement {
-  const { border } = usePalette();
-  const isLandscape = useIsLandscape();
-  const isStarting = useRun(({ isRunning }) => isRunning);
-  const { start, tempoStep } = practice;
-  const { tempo } = rep.timeline.setup;
-  const spot = weakSpot(rep.timeline, rep.result);
+  const { left, right } = useSafeAreaInsets();
+  // Not measured, which would keep the score waiting for a frame.
+  const widthPx = Math.floor(useWindowDimensions().width - left - right) - 2 * PAGE_MARGIN;
   return (
     <>
       <Header title="Rep result" onBack={closeRun} />
-      <Paper>
-        {({ widthPx }) => (
-          <Report
-            rep={rep}
-            progressAtStart={progressAtStart}
-            widthPx={widthPx}
-            notices={<RunNotices practice={practice} />}
-          />
-        )}
-      </Paper>
-      <View style={[styles.actions, isLandscape && styles.row, { borderColor: border }]}>
-        {spot && (
-          <Button
-            kind="secondary"
-            icon="target"
-            label="Loop the weak spot"
-            onPress={() => start(spot)}
-          />
-        )}
-        <View style={[styles.row, isLandscape && styles.fill]}>
-          <Button
-            kind="secondary"
-            icon="fast-forward"
-            label="Faster"
-            disabled={tempo >= MAX_TEMPO}
-            onPress={() => start({ tempo: tempo + tempoStep })}
-            style={styles.fill}
-          />
-          <Button
-            icon="replay"
-            label="Again"
-            busy={isStarting}
-            onPress={() => start({ tempo })}
-            style={styles.fill}
-          />
-        </View>
-      </View>
+      <Report
+        rep={rep}
+        progressAtStart={progressAtStart}
+        widthPx={widthPx}
+        notices={<RunNotices practice={practice} />}
+      />
+      <Deferred>
+        <ResultActions practice={practice} rep={rep} />
+      </Deferred>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderTopWidth: 1,
-  },
-  row: { flexDirection: 'row', gap: space.sm },
-  fill: { flex: 1 },
-});
