@@ -97,16 +97,25 @@ export async function readScore(
   if (order.length === 0)
     throw new ImportError('The score has no measures to play.', EXPORT_AGAIN_ADVICE);
 
+  const asPlayed = (countAt: (index: number) => number): number => sum(order.map(countAt));
+  checkNoteCount(
+    sum([...outline.parts.values()].map((slices) => asPlayed((i) => slices[i]?.noteCount ?? 0))),
+  );
+
+  // Measure-repeat signs add notes, which show only as each part is read.
+  let notesSoFar = 0;
   const written = await mapPaced(
     [...outline.parts],
     stage(pace, 0.15, 0.9),
-    ([id, slices], partPace, place) =>
-      readPart(readPartHeading(header, id, place), slices, partPace),
+    async ([id, slices], partPace, place) => {
+      const part = await readPart(readPartHeading(header, id, place), slices, partPace);
+      checkNoteCount((notesSoFar += asPlayed((i) => noteCount(part.measures[i]))));
+      return part;
+    },
   );
   const batteryFirst = [...written]
     .sort((a, b) => Number(!a.about.suggestedDrum) - Number(!b.about.suggestedDrum))
     .map(({ measures }) => measures);
-  checkNoteCount(sum(batteryFirst.flatMap((part) => order.map((index) => noteCount(part[index])))));
   const frames = framesOf(batteryFirst, road.length, notices);
   const parts = await mapPaced(
     written,

@@ -2,7 +2,17 @@ import JSZip from 'jszip';
 import { MAX_FILE_BYTES } from '../../music/limits';
 import { ImportError } from '../importError';
 import { importFile, read } from '../testing/read';
-import { backup, chord, endRepeat, note, rest, scoreXml, snareXml, time } from '../testing/xml';
+import {
+  backup,
+  chord,
+  endRepeat,
+  measureStyle,
+  note,
+  rest,
+  scoreXml,
+  snareXml,
+  time,
+} from '../testing/xml';
 
 const LICK = snareXml(note(2, { lyric: 'R' }) + note(2), note(4) + endRepeat()).replace(
   'Lick',
@@ -77,6 +87,7 @@ test.each([
 
 describe('refusals', () => {
   const SIXTEENTHS = time(64, 4) + note(0.25).repeat(256);
+  const MEASURE_REPEAT = measureStyle('<measure-repeat type="start">1</measure-repeat>');
 
   test.each([
     ['is empty', () => ' \n'],
@@ -103,6 +114,20 @@ describe('refusals', () => {
     ],
     ['Measure 1 has more than the limit of 256', () => snareXml(note() + chord(1).repeat(3000))],
     ['limit of 500000 notes', () => snareXml(SIXTEENTHS + endRepeat(2000))],
+    // The length that can't be read shows that the notes were counted before any was read.
+    [
+      'limit of 500000 notes',
+      () => snareXml(note(1, { duration: 'long' }), SIXTEENTHS + endRepeat(1999)),
+    ],
+    [
+      'limit of 500000 notes',
+      () =>
+        scoreXml([
+          { measures: [SIXTEENTHS, ...Array(1999).fill(MEASURE_REPEAT)] },
+          { measures: [note(1, { duration: 'long' })] },
+        ]),
+    ],
+    ['limit of 3 MB', () => `<score-partwise>${'<a/>'.repeat(1_000_000)}`],
     ['limit of 200 parts', () => scoreXml(Array(201).fill({ measures: [''] }))],
     ['limit of 50 MB', () => Buffer.alloc(MAX_FILE_BYTES + 1)],
     ['limit of 50 MB', () => zip({ 'a.xml': Buffer.alloc(MAX_FILE_BYTES + 1) })],

@@ -24,6 +24,8 @@ export interface MeasureSlice {
   xml: string;
   /** Only its elements that may be repeats, endings or jumps. */
   signsXml: string;
+  /** With its rests, and without grace notes. */
+  noteCount: number;
 }
 
 interface Outline {
@@ -39,9 +41,14 @@ const HEADER_ELEMENTS = new Set(['work', 'movement-title', 'credit', 'part-list'
 const SIGN_ELEMENTS = new Set(['barline', 'direction', 'sound']);
 const SIGN_HINT = /repeat|ending|segno|coda|capo|fine|\bD\W*[CS]\b|\d\s*(x|times)|\bx\s*\d/i;
 
-function checkLength(xml: string): string {
-  if (xml.length <= MAX_SLICE_MB * 2 ** 20) return xml;
+function checkLength(length: number): void {
+  if (length <= MAX_SLICE_MB * 2 ** 20) return;
   throw damaged(`one measure or heading is larger than the limit of ${MAX_SLICE_MB} MB.`);
+}
+
+function checked(xml: string): string {
+  checkLength(xml.length);
+  return xml;
 }
 
 export async function outlineOf(text: string, pace: Pace): Promise<Outline> {
@@ -50,6 +57,8 @@ export async function outlineOf(text: string, pace: Pace): Promise<Outline> {
   let signsXml = '';
   let eventsInVoice = 0;
   let heads = 0;
+  let graces = 0;
+  let tagsLength = 0;
 
   const openingTag = ({ start, contentStart }: Extent): string =>
     text.slice(start, contentStart).replace(/\/>$/, '>');
@@ -73,14 +82,14 @@ export async function outlineOf(text: string, pace: Pace): Promise<Outline> {
 
   function addMeasure(part: Extent, measure: Extent, { contentStart, contentEnd }: Extent): void {
     const xml = `${openingTag(measure)}${text.slice(contentStart, contentEnd)}</measure>`;
-    const count = slicesOf(part).push({ xml: checkLength(xml), signsXml });
+    const count = slicesOf(part).push({ xml: checked(xml), signsXml, noteCount: heads - graces });
     if (count > MAX_MEASURES) throw tooManyMeasures();
     signsXml = '';
-    eventsInVoice = 0;
-    heads = 0;
+    eventsInVoice = heads = graces = tagsLength = 0;
   }
 
   function countEvent({ name }: Extent, ancestors: readonly Extent[]): void {
+    if (name === 'grace') graces++;
     if (name === 'backup') eventsInVoice = 0;
     else if (name === 'chord' || name === 'grace') eventsInVoice--;
     else if (name === 'note') {
@@ -91,17 +100,19 @@ export async function outlineOf(text: string, pace: Pace): Promise<Outline> {
   }
 
   await walkElements(text, pace, (element, ancestors) => {
-    const { name, start, end } = element;
+    const { name, start, contentStart, end } = element;
+    // Counted as they pass, so that endless tags are refused before they end.
+    checkLength((tagsLength += contentStart - start));
     const parent = ancestors[ancestors.length - 1];
     if (ancestors.length === 1 && HEADER_ELEMENTS.has(name)) {
-      outline.headerXml = checkLength(outline.headerXml + text.slice(start, end));
+      outline.headerXml = checked(outline.headerXml + text.slice(start, end));
     } else if (ancestors.length === 2) {
       // A partwise score has measures inside parts; a timewise one has parts inside measures.
       if (name === 'measure' && parent.name === 'part') addMeasure(parent, element, element);
       if (name === 'part' && parent.name === 'measure') addMeasure(element, parent, element);
     } else if (ancestors.length === 3 && SIGN_ELEMENTS.has(name)) {
       const xml = text.slice(start, end);
-      if (SIGN_HINT.test(xml)) signsXml = checkLength(signsXml + xml);
+      if (SIGN_HINT.test(xml)) signsXml = checked(signsXml + xml);
     } else if (ancestors.length > 2) {
       countEvent(element, ancestors);
     }
