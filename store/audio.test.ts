@@ -5,11 +5,12 @@ import { calibrationTimeline } from '@/core/sound/calibrationTrack';
 import { DEFAULT_MIX } from '@/core/sound/mix';
 import { buildTimeline } from '@/core/timeline/timeline';
 import { EARBUDS, phone, SPEAKER, WIRED } from '@/services/audio/testing/simulatedPhone';
-import { isOnSpeaker, openAudio, releaseAudio, startTake, suspectLatency, useAudio } from './audio';
+import { isOnSpeaker, openAudio, releaseAudio, suspectLatency, useAudio } from './audio';
 import { startCalibration, useCalibration } from './calibration';
 import { saveLatency, useLatencies } from './latencies';
 import { useMessages } from './messages';
 import { useSession } from './session';
+import { startTake } from './take';
 
 jest.mock('react-native-audio-api', () =>
   jest.requireActual('@/services/audio/testing/simulatedPhone'),

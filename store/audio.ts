@@ -1,12 +1,10 @@
 import { create } from 'zustand';
 import type { RepResult } from '@/core/scoring/types';
-import type { Headphones, Output, RouteKind } from '@/services/audio/outputs';
+import type { Headphones, Output } from '@/services/audio/outputs';
 import { platform } from '@/services/audio/platform';
 import type { Microphone } from '@/services/audio/platformType';
-import { runTake } from '@/services/audio/runTake';
 import { type AudioSession, closeAudioSession, openAudioSession } from '@/services/audio/session';
-import type { Take, TakeRequest } from '@/services/audio/take';
-import { audibleRouteOf, latencyOf, routeOf, saveHeadphones, saveLatency } from './latencies';
+import { routeOf, saveHeadphones } from './latencies';
 import { showMessage } from './messages';
 
 /** What the player must see to before scores can be trusted. */
@@ -68,48 +66,6 @@ export async function openAudio(wantsMicrophone: boolean): Promise<AudioSession 
 
 /** Stops any take, and gives back the microphone and the output. */
 export const releaseAudio = closeAudioSession;
-
-function needWithNoLatency(kind: RouteKind | undefined, wasTapped: boolean): AudioNeed {
-  if (wasTapped) return 'untappedCountIn';
-  if (!kind) return 'headphonesNamed';
-  return kind === 'speaker' ? 'volume' : 'calibration';
-}
-
-/**
- * Starts a take, which leaves the device open for the next.
- * Null when none starts; `<AudioNotices/>` then tells the player what to do.
- */
-export function startTake(session: AudioSession, request: TakeRequest): Take | null {
-  const { output, microphone } = session;
-  const route = routeOf(output);
-  const storedMs = latencyOf(route);
-  const isOnHeadphones = output.kind !== null && output.kind !== 'speaker';
-  if (request.scored && microphone === 'on' && isOnHeadphones && storedMs === null) {
-    useAudio.setState({ need: 'calibration' });
-    return null;
-  }
-
-  const audibleMs = latencyOf(audibleRouteOf(output));
-  const lastHeardMs = useAudio.getState().isAudible ? audibleMs : null;
-  const take = runTake(session, request, {
-    storedMs: storedMs ?? lastHeardMs,
-    expectedMs: lastHeardMs ?? storedMs ?? audibleMs ?? 0,
-    onLateEcho: () => useAudio.setState({ isAudible: true }),
-    onCountIn(measuredMs, wasTapped) {
-      // Taps can cover a count-in, which then is no sign that the route has changed.
-      const isTimed = (measuredMs ?? storedMs) !== null || (wasTapped && lastHeardMs !== null);
-      useAudio.setState({
-        isAudible: measuredMs !== null,
-        need: isTimed ? null : needWithNoLatency(route?.kind, wasTapped),
-      });
-      if (measuredMs !== null) saveLatency(audibleRouteOf(output), measuredMs);
-      if (isTimed) return;
-      take.stop();
-      request.onInterrupted('uncalibrated');
-    },
-  });
-  return take;
-}
 
 /** The answer to "Which headphones are on?", or null for none. */
 export function nameHeadphones(kind: Headphones | null): void {

@@ -24,7 +24,7 @@ const schema = z.object({
   landscape: z.boolean(),
 });
 
-export type PracticeOptions = z.infer<typeof schema>;
+type PracticeOptions = z.infer<typeof schema>;
 
 export const usePracticeOptions = persistedStore<PracticeOptions>({
   name: 'practiceOptions',

@@ -17,7 +17,7 @@ import { pause } from './pause';
 import { openAudio } from './audio';
 
 /** One press of Start. Scored sets of `passes` follow each other until something ends the run. */
-export interface RunPlan extends Pick<SetRequest, 'mix' | 'passes' | 'scored'> {
+interface RunPlan extends Pick<SetRequest, 'mix' | 'passes' | 'scored'> {
   piece: Piece;
   setup: RepSetup;
   ladder: Ladder | null;

@@ -14,7 +14,7 @@ export interface Review {
   gallery: 'open' | 'saving' | 'saved' | 'denied';
 }
 
-export type Stage =
+type Stage =
   | { name: 'framing'; hasCameraFailed?: boolean }
   | { name: 'filming'; scene: Scene }
   | { name: 'composing'; progress: number | null }

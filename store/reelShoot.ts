@@ -29,7 +29,7 @@ interface Direction {
   show: (scene: Scene) => void;
 }
 
-export interface Shot {
+interface Shot {
   /** Null when no rep started. */
   outcome: SetOutcome | null;
   /** Null when the rep never got past its count-in. */

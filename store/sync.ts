@@ -11,7 +11,7 @@ import { showMessage } from './messages';
 import { useSession } from './session';
 
 /** What stopped the last sync. */
-export type SyncProblem = { kind: 'offline' | 'signedOut' } | { kind: 'failed'; detail: string };
+type SyncProblem = { kind: 'offline' | 'signedOut' } | { kind: 'failed'; detail: string };
 
 interface Sync {
   isSyncing: boolean;

@@ -9,7 +9,7 @@ import { CLOUD_FORMAT, type CloudDoc, type ServerTime } from './format';
  * reader sees half of a save. The server removes the old chunks: a reader that misses one reads
  * the piece again.
  */
-export interface MusicFields extends Revision {
+interface MusicFields extends Revision {
   title: string;
   titleKey: string;
   defaultTempo: number;
@@ -21,7 +21,7 @@ export interface MusicFields extends Revision {
 }
 
 /** What Share settings write. */
-export interface SharingFields {
+interface SharingFields {
   visibility: Visibility;
   /** Null unless the visibility is `line`. */
   lineId: string | null;

@@ -24,7 +24,7 @@ export const TAP_ALONG_FAULTS: Record<TapAlongFault, string> = {
   offTheBeat: 'The taps fell between the clicks. Tap right on each click.',
 };
 
-export type TapAlongResult = { latencyMs: number } | { fault: TapAlongFault };
+type TapAlongResult = { latencyMs: number } | { fault: TapAlongFault };
 
 /** Of each click's delays to every tap, the one nearest to `centerMs`, unless it is a stray. */
 function delaysNear(delaysByClick: number[][], centerMs: number): number[] {

@@ -2,7 +2,7 @@ import type { PartChoice } from '../music/types';
 import type { Notice, ReadScore } from './types';
 
 /** One thing that the import leaves out or changes, wherever it happens. */
-export interface Change {
+interface Change {
   /** "Measure 3" or "Measures 3–5, 9", by the printed numbers. */
   measures: string;
   /** Null when it concerns every part. */

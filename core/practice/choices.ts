@@ -21,14 +21,14 @@ export interface Choices {
   goal?: PlacedTempo;
 }
 
-export interface Usual {
+interface Usual {
   drum: Drum;
   bassDrum: number | null;
   /** An exercise's own goal. */
   goalTempo?: number;
 }
 
-export interface PieceSetup extends Omit<RepSetup, 'countInMeasures'> {
+interface PieceSetup extends Omit<RepSetup, 'countInMeasures'> {
   goalTempo: number;
 }
 

@@ -1,7 +1,7 @@
 import type { RepResult, Verdict } from '../scoring/types';
 import type { Timeline } from '../timeline/types';
 
-export interface TracePoint {
+interface TracePoint {
   /** How far through the rep, from 0 to 1. */
   share: number;
   errorMs: number;

@@ -2,7 +2,7 @@ import { labelText, type MeasureLabel } from '../music/measureLabels';
 import type { Measure } from '../music/types';
 import type { Loop } from '../timeline/types';
 
-export interface Section {
+interface Section {
   name: string;
   loop: Loop;
 }

@@ -2,7 +2,7 @@ import { CLEAN_SCORE_PCT, isClean } from './clean';
 import type { Rep } from './rep';
 
 /** A measure as it went the last time that it was played. */
-export interface DirtyMeasure {
+interface DirtyMeasure {
   /** Its index in the part's measures. */
   index: number;
   scorePct: number;

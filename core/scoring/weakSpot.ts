@@ -4,7 +4,7 @@ import type { Loop, Timeline } from '../timeline/types';
 import { carryTempo } from '../timeline/writtenTempo';
 import type { RepResult } from './types';
 
-export interface WeakSpot {
+interface WeakSpot {
   loop: Loop;
   tempo: number;
 }

@@ -13,7 +13,7 @@ interface Stretch {
 }
 
 /** The piece at its written tempo. */
-export interface WrittenTempo {
+interface WrittenTempo {
   secondsAt: (measureIndex: number, beat: number) => number;
   quarterBpmAt: (measureIndex: number, beat: number) => number;
 }

@@ -20,7 +20,7 @@ export interface Folder extends Reader {
   erase: () => Promise<void>;
 }
 
-export interface FolderListener {
+interface FolderListener {
   onDamage: (message: string) => void;
   onWrite: (key: string, value: unknown) => void;
 }

@@ -6,7 +6,7 @@ import type { Change, Reader } from './folder';
 import type { Slot } from './record';
 import { PACKED_MUSIC } from './packedMusic';
 
-export type Sharing = Pick<Piece, 'visibility' | 'lineId' | 'deleted'>;
+type Sharing = Pick<Piece, 'visibility' | 'lineId' | 'deleted'>;
 
 export const PRIVATE: Sharing = { visibility: 'private', lineId: null, deleted: false };
 

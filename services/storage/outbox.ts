@@ -8,7 +8,7 @@ import { addToProgress } from './progress';
 
 const queuedSchema = z.object({ rep: repSchema, historyPage: z.int() });
 
-export type QueuedRep = z.infer<typeof queuedSchema>;
+type QueuedRep = z.infer<typeof queuedSchema>;
 
 /** Unsent reps wait at the places from `first` up to `next`, so adding one never reads the rest. */
 export const OUTBOX: Slot<{ first: number; next: number }> = {

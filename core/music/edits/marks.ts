@@ -4,7 +4,7 @@ import { changeNote } from './notes';
 import { without } from './without';
 
 export const MARKS = ['Accent', 'Shot', 'Flam', 'Diddle', 'Buzz'] as const;
-export type Mark = (typeof MARKS)[number];
+type Mark = (typeof MARKS)[number];
 
 interface MarkRule {
   isOn: (event: MusicEvent) => boolean;

@@ -8,7 +8,7 @@ export interface Repeat {
 }
 
 /** The repeats of a piece, by measure index. */
-export interface Repeats {
+interface Repeats {
   /** The repeat that goes back at the end of a measure. */
   closing: Map<number, Repeat>;
   /** For a measure under an ending, its repeat and the passes that play it. */

@@ -4,7 +4,8 @@ import type { Music } from '@/core/music/types';
 import { DEFAULT_MIX } from '@/core/sound/mix';
 import { buildTimeline, measureIndexAt } from '@/core/timeline/timeline';
 import { carryTempo } from '@/core/timeline/writtenTempo';
-import { openAudio, releaseAudio, startTake } from '@/store/audio';
+import { openAudio, releaseAudio } from '@/store/audio';
+import { startTake } from '@/store/take';
 
 const MIX = { ...DEFAULT_MIX, clickLevel: 0.3, lineLevel: 0.6, ownLevel: 1 };
 const FOLLOW_EVERY_MS = 50;
