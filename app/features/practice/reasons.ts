@@ -1,11 +1,12 @@
 import {
   CLEAN_HITS_PCT,
   CLEAN_SCORE_PCT,
+  firstShortfall,
   LOWEST_MEASURE_PCT,
   NOTES_PER_SLIP,
   type Shortfall,
 } from '@/core/progress/clean';
-import type { Uncounted } from '@/core/scoring/types';
+import type { RepResult, Uncounted } from '@/core/scoring/types';
 import type { SetEnding } from '@/store/practiceSet';
 
 export const UNCOUNTED_REASONS: Record<Uncounted, string> = {
@@ -21,9 +22,15 @@ export const INTERRUPTION_REASONS: Partial<Record<SetEnding, string>> = {
   microphoneLost: 'The microphone cut out, which stopped the rep. Finished passes count.',
 };
 
-export const SHORTFALL_REASONS: Record<Shortfall, string> = {
+const SHORTFALL_REASONS: Record<Shortfall, string> = {
   score: `A clean rep scores ${CLEAN_SCORE_PCT}% or more.`,
   hits: `A clean rep has ${CLEAN_HITS_PCT}% of its strokes on time.`,
   slips: `A clean rep misses or adds at most 1 stroke in ${NOTES_PER_SLIP}.`,
   measure: `A clean rep has no measure under ${LOWEST_MEASURE_PCT}%.`,
 };
+
+export function whyNotClean(result: RepResult): string | null {
+  const measureScores = result.measures.map(({ scorePct }) => scorePct);
+  const shortfall = firstShortfall({ ...result, measureScores });
+  return shortfall && SHORTFALL_REASONS[shortfall];
+}

@@ -7,6 +7,7 @@ import { stopRun } from '@/store/practiceRun';
 import { fairFindings, type ScoredRep } from '@/store/practiceSet';
 import { font, space } from '@/theme';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { whyNotClean } from '../../reasons';
 
 interface Props {
   rep: ScoredRep;
@@ -22,7 +23,7 @@ const NEXT_WORDS: Partial<Record<Ladder['move'], string>> = {
 /** The breath between two sets: the result in figures that read from across the room. */
 export function RestView({ rep, ladder }: Props): ReactElement {
   const { timeline, result } = rep;
-  const findings = useMemo(() => fairFindings(rep), [rep]);
+  const advice = useMemo(() => fairFindings(rep).at(0)?.text ?? whyNotClean(rep.result), [rep]);
   const { width, height } = useWindowDimensions();
   const isLandscape = useIsLandscape();
   const fontSize = 0.44 * Math.min(isLandscape ? width / 2 : width, height);
@@ -48,9 +49,9 @@ export function RestView({ rep, ladder }: Props): ReactElement {
           <Text centered variant="headlineMedium" tone="brassText">{`+${result.xp} XP`}</Text>
         </View>
         <View style={styles.advice}>
-          {findings.length > 0 && (
+          {advice && (
             <Text centered variant="headlineLarge">
-              {findings[0].text}
+              {advice}
             </Text>
           )}
           <Text centered tone="primary" style={styles.verdict}>

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { markPath } from '@/core/practice/strokeMarks';
-import { firstShortfall } from '@/core/progress/clean';
 import type { RepResult, Verdict } from '@/core/scoring/types';
 import { font, ONE_LINE_TEXT_SCALE, radius, space, usePalette } from '@/theme';
-import { SHORTFALL_REASONS } from '../../reasons';
+import { whyNotClean } from '../../reasons';
 import { VERDICT_LOOKS } from '../../verdictLooks';
 
 interface FigureProps {
@@ -50,8 +49,7 @@ function leanName(leanMs: number | null): string {
 
 export function Summary({ result }: { result: RepResult }): ReactElement {
   const palette = usePalette();
-  const measureScores = result.measures.map(({ scorePct }) => scorePct);
-  const shortfall = firstShortfall({ ...result, measureScores });
+  const shortfall = whyNotClean(result);
   const counts = [
     ['hit', result.hits],
     ['early', result.early],
@@ -80,7 +78,7 @@ export function Summary({ result }: { result: RepResult }): ReactElement {
       </View>
       {shortfall && (
         <Text variant="bodyMedium" tone="textMuted">
-          {SHORTFALL_REASONS[shortfall]}
+          {shortfall}
         </Text>
       )}
       <View style={[styles.figures, { backgroundColor: palette.background }]}>
