@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const TESTS = ['test/**', '**/*.test.{ts,tsx}', '**/testing/**'];
@@ -30,12 +30,20 @@ module.exports = defineConfig([
   expo,
   {
     settings: {
+      'import/internal-regex': '^@/',
       'import/resolver': {
         typescript: { extensions: ['.ts', '.tsx', '.native.ts', '.native.tsx', '.d.ts', '.js'] },
       },
     },
-    // These parse every dependency to repeat what the type checker finds.
     rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      // These parse every dependency to repeat what the type checker finds.
       'import/namespace': 'off',
       'import/default': 'off',
       'import/no-named-as-default': 'off',

@@ -1,4 +1,4 @@
-import { hasJava } from '../test/emulators/start';
+import { hasJava } from '@/test/emulators/start';
 import { installFromDebian, isRoot } from './debian';
 
 if (!hasJava()) {

@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { adminSettings, appSettings, DEV_SUITE } from '../test/emulators/settings';
-import { signInLinks } from '../test/emulators/signInLinks';
-import { hasJava, startEmulators, type StopEmulators } from '../test/emulators/start';
+import { adminSettings, appSettings, DEV_SUITE } from '@/test/emulators/settings';
+import { signInLinks } from '@/test/emulators/signInLinks';
+import { hasJava, startEmulators, type StopEmulators } from '@/test/emulators/start';
 import { TEST_LINE, TEST_LOGINS } from './seed/logins';
 
 const SETTINGS_FILE = '.env.local';

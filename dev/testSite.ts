@@ -1,7 +1,7 @@
 import { execSync } from 'node:child_process';
 import { createServer, type Server } from 'node:http';
 import sirv from 'sirv';
-import { appSettings, TEST_SUITE } from '../test/emulators/settings';
+import { appSettings, TEST_SUITE } from '@/test/emulators/settings';
 import { onlySettings } from './release/exportApp';
 
 const PORT = 8099;

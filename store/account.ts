@@ -1,11 +1,11 @@
 import { HAS_ACCOUNTS } from '@/config/firebase';
+import { offerJson } from '@/services/files/offerJson';
 import { reasonFor } from '@/services/firebase/auth/reasons';
 import { codeOf } from '@/services/firebase/errors';
 import { loadFirebase } from '@/services/firebase/load';
 import { disk } from '@/services/storage/disk';
 import { exportText } from '@/services/storage/export';
 import { moveGuest } from '@/services/storage/guest';
-import { offerJson } from '@/services/files/offerJson';
 import { folderOf, GUEST_ID } from './folders';
 import { accountSettings } from './persisted';
 import { updateAccess, useSession } from './session';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 import type { Choices } from '@/core/practice/choices';
 import { persistedStore } from './persisted';
-import { shallow } from 'zustand/shallow';
 
 interface PracticeChoices {
   byPiece: Partial<Record<string, Choices>>;

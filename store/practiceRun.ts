@@ -4,7 +4,9 @@ import { afterRep, type Ladder } from '@/core/practice/ladder';
 import type { Uncounted } from '@/core/scoring/types';
 import { buildTimeline } from '@/core/timeline/timeline';
 import type { RepSetup } from '@/core/timeline/types';
+import { openAudio } from './audio';
 import { showError } from './messages';
+import { pause } from './pause';
 import { choose } from './practiceChoices';
 import {
   type RunningSet,
@@ -13,8 +15,6 @@ import {
   type SetRequest,
   startSet,
 } from './practiceSet';
-import { pause } from './pause';
-import { openAudio } from './audio';
 
 /** One press of Start. Scored sets of `passes` follow each other until something ends the run. */
 interface RunPlan extends Pick<SetRequest, 'mix' | 'passes' | 'scored'> {

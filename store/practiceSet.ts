@@ -6,10 +6,10 @@ import { playedRep, scoreRep } from '@/core/scoring/scoreRep';
 import type { Finding, RepResult, StrokeResult } from '@/core/scoring/types';
 import { passStart } from '@/core/timeline/timeline';
 import type { Timeline } from '@/core/timeline/types';
+import type { AudioSession } from '@/services/audio/session';
 import type { Interruption, Take, TakeRequest } from '@/services/audio/take';
 import { suspectLatency } from './audio';
 import { keepReps } from './practiceSaving';
-import type { AudioSession } from '@/services/audio/session';
 import { startTake } from './take';
 
 export interface SetRequest extends Pick<TakeRequest, 'timeline' | 'mix' | 'passes' | 'scored'> {

@@ -2,12 +2,12 @@ import { LEAD_IN_SECONDS, RESULT_SECONDS } from '@/core/reel/length';
 import { overlayOf, withEnding } from '@/core/reel/overlay';
 import { Tape } from '@/core/reel/tape';
 import type { Overlay, ReelLook } from '@/core/reel/types';
+import type { AudioSession } from '@/services/audio/session';
 import type { Take } from '@/services/audio/take';
 import type { Camera, ReelParts } from '@/services/media/types';
 import { openAudio } from './audio';
-import { type SetOutcome, type SetRequest, startSet } from './practiceSet';
 import { pause } from './pause';
-import type { AudioSession } from '@/services/audio/session';
+import { type SetOutcome, type SetRequest, startSet } from './practiceSet';
 
 export interface ReelPlan extends Pick<SetRequest, 'pieceId' | 'timeline' | 'mix'> {
   passes: number;

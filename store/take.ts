@@ -2,8 +2,8 @@ import type { RouteKind } from '@/services/audio/outputs';
 import { runTake } from '@/services/audio/runTake';
 import { type AudioSession } from '@/services/audio/session';
 import type { Take, TakeRequest } from '@/services/audio/take';
-import { audibleRouteOf, latencyOf, routeOf, saveLatency } from './latencies';
 import { type AudioNeed, useAudio } from './audio';
+import { audibleRouteOf, latencyOf, routeOf, saveLatency } from './latencies';
 
 function needWithNoLatency(kind: RouteKind | undefined, wasTapped: boolean): AudioNeed {
   if (wasTapped) return 'untappedCountIn';

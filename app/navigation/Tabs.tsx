@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { font, usePalette } from '@/theme';
 import { BrowseScreen } from '../features/browse/BrowseScreen';
@@ -12,7 +13,6 @@ import { LibraryScreen } from '../features/library/LibraryScreen';
 import { LinesScreen } from '../features/lines/LinesScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import type { TabRoutes } from './routes';
-import { enableScreens } from 'react-native-screens';
 
 // Phones do this unasked. In a browser, a tab that was left would stay drawn and take the keyboard.
 enableScreens();

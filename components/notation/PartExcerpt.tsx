@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { engraveLine, layOutPage } from '@/core/engraving';
 import { measureLabels } from '@/core/music/measureLabels';
 import type { Part } from '@/core/music/types';
-import { StaffLine } from './StaffLine';
 import { loopName, wholePiece } from '@/core/timeline/loop';
+import { StaffLine } from './StaffLine';
 
 interface Props {
   part: Part;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Drum } from '@/core/music/types';
-import { Segmented } from './Segmented';
 import { DRUM_CHOICES } from './drumChoices';
+import { Segmented } from './Segmented';
 
 const CHOICES = [{ value: undefined, label: 'All' }, ...DRUM_CHOICES];
 

@@ -3,8 +3,8 @@ import { type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, space, usePalette } from '@/theme';
-import { Header, type HeaderProps } from './Header';
 import { Deferred } from './Deferred';
+import { Header, type HeaderProps } from './Header';
 
 interface Props extends HeaderProps {
   children?: ReactNode;

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, radius, shadow, space, usePalette } from '@/theme';
+import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { Deferred } from './Deferred';
 
 interface Props {
   title: string;

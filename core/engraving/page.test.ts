@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { layersOf, layOutPage } from '.';
 import { BOOK, bookPiece } from '../book/book';
 import { partSchema } from '../music/schema';
 import { measureOf } from '../music/testing/build';
 import { engraveAll, find, partOf } from './testing/engrave';
 import { faultsOf } from './testing/faults';
 import { generatedParts } from './testing/generatedParts';
+import { layersOf, layOutPage } from '.';
 
 const quarters = (fields) => measureOf([1, 1, 1, 1], fields);
 const many = (count, fieldsAt = () => ({})) =>

@@ -1,7 +1,7 @@
+import { measureLabels } from '../music/measureLabels';
 import { measureOf, musicOf } from '../music/testing/build';
 import { setupFrom } from './choices';
 import { sectionsOf } from './sections';
-import { measureLabels } from '../music/measureLabels';
 
 const measures = [
   measureOf([4]),

@@ -1,5 +1,5 @@
-import type { Timeline } from '../timeline/types';
 import { FLOAT_NOISE } from '../statistics';
+import type { Timeline } from '../timeline/types';
 import { WINDOW_SECONDS } from './credit';
 import { Matcher } from './matcher';
 import type { StrokeResult } from './types';

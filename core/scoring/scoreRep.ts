@@ -9,9 +9,9 @@ import { WINDOW_SECONDS } from './credit';
 import { extraOnsets } from './extras';
 import { Matcher, type Pair } from './matcher';
 import { scoredPasses } from './passes';
+import { tally } from './tally';
 import type { RepResult, StrokeResult, Uncounted } from './types';
 import { WrittenStrokes } from './writtenStrokes';
-import { tally } from './tally';
 
 function strokeResults(written: WrittenStrokes, pairs: Pair[]): StrokeResult[] {
   const strokes: StrokeResult[] = [];

@@ -1,7 +1,7 @@
+import { FLOAT_NOISE } from '../statistics';
 import { FREE_WITHIN_SECONDS } from '../timeline/strokes';
 import { passStart } from '../timeline/timeline';
 import type { PlayerStroke, Timeline } from '../timeline/types';
-import { FLOAT_NOISE } from '../statistics';
 import { HIT_MS } from './credit';
 import type { StrokeResult, Verdict } from './types';
 

@@ -10,12 +10,12 @@ import {
 import { exact } from '../music/quarters';
 import { clampTempo } from '../music/tempo';
 import type { Measure, Music } from '../music/types';
+import { lastIndexAtOrBefore } from '../sorted';
 import { FLOAT_NOISE } from '../statistics';
 import { loopFault } from './loop';
 import { partStrokes, playerStrokes } from './strokes';
 import type { Loop, RepSetup, TimedBeat, Timeline } from './types';
 import { writtenTempo } from './writtenTempo';
-import { lastIndexAtOrBefore } from '../sorted';
 
 /** Beats at a steady tempo. One that began before the span has already clicked. */
 function steadyBeats(beats: Beat[], fromSeconds: number, quarterSeconds: number): TimedBeat[] {

@@ -1,6 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
-import { partOf } from '../../core/engraving/testing/engrave';
-import { measureOf } from '../../core/music/testing/build';
+import { partOf } from '@/core/engraving/testing/engrave';
+import { measureOf } from '@/core/music/testing/build';
 import { partSvg } from './partSvg';
 
 test("an arranger's words stay text in the SVG", () => {

@@ -1,12 +1,6 @@
-import {
-  engraveLine,
-  layersOf,
-  layOutPage,
-  type PageOptions,
-  type Shape,
-} from '../../core/engraving';
-import type { Part } from '../../core/music/types';
-import { LIGHT } from '../../theme/palette';
+import { engraveLine, layersOf, layOutPage, type PageOptions, type Shape } from '@/core/engraving';
+import type { Part } from '@/core/music/types';
+import { LIGHT } from '@/theme/palette';
 
 const SPACE_PX = 8;
 const MARGIN_SPACES = 2;

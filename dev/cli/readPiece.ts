@@ -1,11 +1,11 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
-import type { Music } from '../../core/music/types';
-import { arrange } from '../../core/musicxml/arrange';
-import { suggestedChoices } from '../../core/musicxml/choices';
-import { checkFileSize } from '../../core/musicxml/importError';
-import { readScore } from '../../core/musicxml/readScore';
-import type { ReadScore } from '../../core/musicxml/types';
+import type { Music } from '@/core/music/types';
+import { arrange } from '@/core/musicxml/arrange';
+import { suggestedChoices } from '@/core/musicxml/choices';
+import { checkFileSize } from '@/core/musicxml/importError';
+import { readScore } from '@/core/musicxml/readScore';
+import type { ReadScore } from '@/core/musicxml/types';
 
 export async function readScoreFile(path: string): Promise<ReadScore> {
   checkFileSize((await stat(path)).size);

@@ -1,4 +1,4 @@
-import { measureOf, musicOf } from '../../core/music/testing/build';
+import { measureOf, musicOf } from '@/core/music/testing/build';
 import { readPiece } from './readPiece';
 import { readRepOptions } from './repOptions';
 

@@ -1,10 +1,10 @@
 import { parseArgs } from 'node:util';
-import { parseTempo } from '../../core/music/tempo';
-import { DRUMS } from '../../core/music/types';
-import { DEFAULT_MIX, type Mix } from '../../core/sound/mix';
-import { wholePiece } from '../../core/timeline/loop';
-import { buildTimeline } from '../../core/timeline/timeline';
-import type { Loop, Timeline } from '../../core/timeline/types';
+import { parseTempo } from '@/core/music/tempo';
+import { DRUMS } from '@/core/music/types';
+import { DEFAULT_MIX, type Mix } from '@/core/sound/mix';
+import { wholePiece } from '@/core/timeline/loop';
+import { buildTimeline } from '@/core/timeline/timeline';
+import type { Loop, Timeline } from '@/core/timeline/types';
 import { readPiece } from './readPiece';
 
 const MAX_PASSES = 10_000;

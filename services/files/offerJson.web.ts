@@ -1,5 +1,5 @@
-import type * as phone from './offerJson.native';
 import { download } from './download';
+import type * as phone from './offerJson.native';
 
 const DOWNLOAD_START_MS = 60_000;
 

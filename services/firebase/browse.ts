@@ -19,8 +19,8 @@ import type { BlockDoc } from '@/core/cloud/users';
 import type { Drum, Music } from '@/core/music/types';
 import { firestore } from './client';
 import { codeOf } from './errors';
-import { listDocs } from './listDocs';
 import { inTime } from './inTime';
+import { listDocs } from './listDocs';
 import { downloadMusic } from './sync/music';
 
 const PAGE_SIZE = 20;

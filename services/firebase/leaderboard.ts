@@ -1,8 +1,8 @@
 import { collections } from '@/core/cloud/paths';
 import { rankStates, type StateShardDoc, type StateStanding } from '@/core/cloud/stateTotals';
 import { weekStartOf } from '@/core/progress/weeks';
-import { listDocs } from './listDocs';
 import { firestore } from './client';
+import { listDocs } from './listDocs';
 
 export type Period = 'week' | 'allTime';
 

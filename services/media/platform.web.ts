@@ -1,6 +1,6 @@
+import { download } from '../files/download';
 import { blobAt, clearFiles, holdFile } from './browserFiles';
 import type { MediaPlatform } from './types';
-import { download } from '../files/download';
 
 const MP4 = { type: 'video/mp4' };
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Change } from './folder';
-import type { Slot } from './record';
 import { findEntry, putEntry } from './library';
+import type { Slot } from './record';
 
 // How far this device has read the server. Losing a cursor costs only a longer sync.
 

@@ -1,6 +1,6 @@
 import Storage from 'expo-sqlite/kv-store';
-import type { Disk } from './diskType';
 import { takeTurns } from '../turns';
+import type { Disk } from './diskType';
 
 const inTurn = takeTurns();
 

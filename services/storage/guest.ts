@@ -1,10 +1,10 @@
 import type { Folder, Reader } from './folder';
-import type { Slot } from './record';
 import { readEveryRep, unknownReps } from './history';
 import { findEntry, LIBRARY, PRIVATE, putEntry, readMusic } from './library';
 import { enqueue, recordRep } from './outbox';
 import { editProfile, PROFILE } from './profile';
 import { TOTALS } from './progress';
+import type { Slot } from './record';
 
 export async function hasWork(guest: Reader): Promise<boolean> {
   return (await guest.read(LIBRARY)).length > 0 || (await guest.read(TOTALS)).xpTotal > 0;

@@ -3,8 +3,8 @@ import { musicSchema, partInfoSchema } from '@/core/music/schema';
 import { summarize } from '@/core/music/summary';
 import { type Music, type Piece, type PieceSummary, VISIBILITIES } from '@/core/music/types';
 import type { Change, Reader } from './folder';
-import type { Slot } from './record';
 import { PACKED_MUSIC } from './packedMusic';
+import type { Slot } from './record';
 
 type Sharing = Pick<Piece, 'visibility' | 'lineId' | 'deleted'>;
 

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import type { Rep } from '@/core/progress/rep';
 import { repSchema } from '@/core/progress/repSchema';
 import type { Change, Reader } from './folder';
-import type { Slot } from './record';
 import { addToHistory, markSynced, unknownReps } from './history';
 import { addToProgress } from './progress';
+import type { Slot } from './record';
 
 const queuedSchema = z.object({ rep: repSchema, historyPage: z.int() });
 

@@ -1,4 +1,4 @@
-import { note, snareXml } from '../../core/musicxml/testing/xml';
+import { note, snareXml } from '@/core/musicxml/testing/xml';
 import { expectAccessible } from './support/access';
 import { askForLink, newEmail, pasteLink, setUpProfile } from './support/accounts';
 import { button, giveAge, tab } from './support/app';

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { showFile } from '../../dev/bench/import/showFile';
+import { showFile } from '@/dev/bench/import/showFile';
 import { button, openAsGuest, tab } from './support/app';
 import {
   makePiece,

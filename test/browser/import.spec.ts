@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { note, scoreXml, snareXml, tempo } from '../../core/musicxml/testing/xml';
-import { showFile } from '../../dev/bench/import/showFile';
+import { note, scoreXml, snareXml, tempo } from '@/core/musicxml/testing/xml';
+import { showFile } from '@/dev/bench/import/showFile';
 import { button, openAsGuest } from './support/app';
 import { openPieceOption, pieceRow, saveAndLeave, slots, toggle } from './support/editing';
 import { chooseFile, importPiece, openImport } from './support/importing';

@@ -1,4 +1,3 @@
-import { QUIET_PROJECT } from './quietProject';
 import fc from 'fast-check';
 import { getAuth } from 'firebase-admin/auth';
 import { rankStates } from '@/core/cloud/stateTotals';
@@ -12,6 +11,7 @@ import { countUnsent } from '@/services/storage/outbox';
 import { editProfile } from '@/services/storage/profile';
 import { TOTALS } from '@/services/storage/progress';
 import { newDevice } from './devices';
+import { QUIET_PROJECT } from './quietProject';
 
 const ALL_BUT_THE_DATE = [
   'hrtime',

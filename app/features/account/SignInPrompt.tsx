@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { useStack } from '@/app/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { IconName } from '@/components/ui/Icon';
 import { HAS_ACCOUNTS } from '@/config/firebase';
-import { useStack } from '../../navigation/routes';
 
 interface Props {
   icon: IconName;

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
+import type { ScreenProps } from '@/app/navigation/routes';
 import { useSession } from '@/store/session';
-import type { ScreenProps } from '../../navigation/routes';
 import { SignInFlow } from './components/SignInFlow';
 
 /** Sign-in from inside the app: for a guest, or an account that must prove itself again. */

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SignInPrompt } from '@/app/features/account/SignInPrompt';
+import { DrumFilter } from '@/components/ui/DrumFilter';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { DrumFilter } from '@/components/ui/DrumFilter';
 import { TextField } from '@/components/ui/TextField';
 import type { Drum } from '@/core/music/types';
 import { useSession } from '@/store/session';
 import { space } from '@/theme';
-import { SignInPrompt } from '../account/SignInPrompt';
 import { BlockedSheet } from './components/BlockedSheet';
 import { SearchResults } from './components/SearchResults';
 

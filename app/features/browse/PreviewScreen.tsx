@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { Unloaded } from '@/app/features/online/Unloaded';
+import { useServerQuery } from '@/app/features/online/useServerQuery';
 import { type ScreenProps, useStack } from '@/app/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,8 +10,6 @@ import type { SharedPiece } from '@/services/firebase/browse';
 import { addPiece } from '@/store/library';
 import { showMessage } from '@/store/messages';
 import { useSession } from '@/store/session';
-import { Unloaded } from '../online/Unloaded';
-import { useServerQuery } from '../online/useServerQuery';
 import { Player } from './components/Player';
 import { ReportButton } from './components/ReportButton';
 

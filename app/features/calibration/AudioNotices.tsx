@@ -2,6 +2,7 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useStack } from '@/app/navigation/routes';
+import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import {
   type AudioNeed,
@@ -13,7 +14,6 @@ import {
 } from '@/store/audio';
 import { HeadphonesSheet } from './components/HeadphonesSheet';
 import { MicrophoneNotice } from './components/MicrophoneNotice';
-import type { IconName } from '@/components/ui/Icon';
 
 interface Props {
   /** False where something else needs the room more than a word about headphones. */

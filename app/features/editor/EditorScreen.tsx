@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
+import { UnopenedPiece } from '@/app/features/library/components/UnopenedPiece';
 import type { ScreenProps } from '@/app/navigation/routes';
 import type { Piece } from '@/core/music/types';
 import { loadPiece } from '@/store/library';
 import { Editor } from './components/Editor';
-import { UnopenedPiece } from '../library/components/UnopenedPiece';
 
 export function EditorScreen({ route }: ScreenProps<'Editor'>): ReactElement {
   const pieceId = route.params?.pieceId;

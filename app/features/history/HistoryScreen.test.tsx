@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '@/app/testing/renderScreen';
 import { measureOf, musicOf } from '@/core/music/testing/build';
 import { repOf } from '@/core/progress/testing/reps';
 import { loadPiece } from '@/store/library';
 import { loadReps } from '@/store/reps';
 import { HistoryScreen } from './HistoryScreen';
-import { renderScreen } from '@/app/testing/renderScreen';
 
 jest.mock('@/store/library', () => ({ loadPiece: jest.fn(), useLibrary: jest.fn() }));
 jest.mock('@/store/reps', () => ({ loadReps: jest.fn(), useReps: jest.fn() }));

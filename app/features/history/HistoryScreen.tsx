@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { usePiece } from '@/app/features/library/hooks/usePiece';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,7 +14,6 @@ import { LoopBests } from './components/LoopBests';
 import { RepPlots } from './components/RepPlots';
 import { Summary } from './components/Summary';
 import { useSeatReps } from './hooks/useSeatReps';
-import { usePiece } from '../library/hooks/usePiece';
 
 export function HistoryScreen(props: ScreenProps<'History'>): ReactElement {
   return (

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
+import { UnopenedPiece } from '@/app/features/library/components/UnopenedPiece';
+import { usePiece } from '@/app/features/library/hooks/usePiece';
 import { type ScreenProps, useStack } from '@/app/navigation/routes';
 import { Screen } from '@/components/ui/Screen';
 import type { Piece } from '@/core/music/types';
 import { ConfirmStep } from './components/ConfirmStep';
 import { FileStep } from './components/FileStep';
 import { useScoreFile } from './hooks/useScoreFile';
-import { UnopenedPiece } from '../library/components/UnopenedPiece';
-import { usePiece } from '../library/hooks/usePiece';
 
 const REPLACE_TITLE = 'Replace from file';
 

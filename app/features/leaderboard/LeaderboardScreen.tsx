@@ -1,4 +1,8 @@
 import { type ReactElement, useState } from 'react';
+import { SignInPrompt } from '@/app/features/account/SignInPrompt';
+import { queryClient } from '@/app/features/online/queryClient';
+import { Unloaded } from '@/app/features/online/Unloaded';
+import { useServerQuery } from '@/app/features/online/useServerQuery';
 import { type ScreenProps, useStack } from '@/app/navigation/routes';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,10 +14,6 @@ import { STATE_NAMES } from '@/core/cloud/states';
 import type { StateStanding } from '@/core/cloud/stateTotals';
 import type { Period } from '@/services/firebase/leaderboard';
 import { useSession } from '@/store/session';
-import { SignInPrompt } from '../account/SignInPrompt';
-import { queryClient } from '../online/queryClient';
-import { Unloaded } from '../online/Unloaded';
-import { useServerQuery } from '../online/useServerQuery';
 import { StandingRow } from './components/StandingRow';
 
 const PERIODS: Choice<Period>[] = [

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { Unloaded } from '@/app/features/online/Unloaded';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { Unloaded } from '../online/Unloaded';
 import { JoinCodeCard } from './components/JoinCodeCard';
 import { LeaveButton } from './components/LeaveButton';
 import { MembersCard } from './components/MembersCard';

@@ -1,4 +1,6 @@
 import { type ReactElement, useState } from 'react';
+import { SignInPrompt } from '@/app/features/account/SignInPrompt';
+import { Unloaded } from '@/app/features/online/Unloaded';
 import { useStack } from '@/app/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -7,8 +9,6 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { plural } from '@/core/plural';
 import { useSession } from '@/store/session';
-import { SignInPrompt } from '../account/SignInPrompt';
-import { Unloaded } from '../online/Unloaded';
 import { type LineForm, LineSheet } from './components/LineSheet';
 import { useLines } from './hooks/useLines';
 

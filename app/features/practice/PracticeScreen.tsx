@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
+import { UnopenedPiece } from '@/app/features/library/components/UnopenedPiece';
+import { usePiece } from '@/app/features/library/hooks/usePiece';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { choose } from '@/store/practiceChoices';
 import { closeRun } from '@/store/practiceRun';
 import { PieceOnStand } from './components/PieceOnStand';
-import { UnopenedPiece } from '../library/components/UnopenedPiece';
-import { usePiece } from '../library/hooks/usePiece';
 
 export function PracticeScreen({ route, navigation }: ScreenProps<'Practice'>): ReactElement {
   const { pieceId, loop } = route.params;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { useStack } from '@/app/navigation/routes';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { exportData } from '@/store/account';
 import { showError } from '@/store/messages';
 import { useSession } from '@/store/session';
-import { useStack } from '../../navigation/routes';
 import { AccountActions } from './components/AccountActions';
 import { AccountCard } from './components/AccountCard';
 import { GuestCard } from './components/GuestCard';

@@ -1,6 +1,9 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { UnopenedPiece } from '@/app/features/library/components/UnopenedPiece';
+import { usePiece } from '@/app/features/library/hooks/usePiece';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { useLeaveGuard } from '@/app/navigation/useLeaveGuard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -11,10 +14,7 @@ import { closeReel, isUnsaved, useReel } from '@/store/reel';
 import { ComposingView, FailedView } from './components/ComposingView';
 import { FilmingView } from './components/FilmingView';
 import { ReviewView } from './components/ReviewView';
-import { useLeaveGuard } from '@/app/navigation/useLeaveGuard';
 import { DISCARD_REEL } from './discardQuestion';
-import { UnopenedPiece } from '../library/components/UnopenedPiece';
-import { usePiece } from '../library/hooks/usePiece';
 
 export function ReelScreen({ route, navigation }: ScreenProps<'Reel'>): ReactElement {
   const { pieceId, setup, mix } = route.params;

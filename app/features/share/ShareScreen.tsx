@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { SignInPrompt } from '@/app/features/account/SignInPrompt';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -8,7 +9,6 @@ import type { PieceSummary, Visibility } from '@/core/music/types';
 import { useLibrary } from '@/store/library';
 import { useSession } from '@/store/session';
 import { useSync } from '@/store/sync';
-import { SignInPrompt } from '../account/SignInPrompt';
 import { Audiences } from './components/Audiences';
 
 const CONFIRMED: Record<Visibility, string> = {

@@ -1,6 +1,6 @@
 import { measureLabels } from '../../music/measureLabels';
-import { loopName } from '../../timeline/loop';
 import { sum } from '../../statistics';
+import { loopName } from '../../timeline/loop';
 import type { Timeline } from '../../timeline/types';
 import { MIN_STROKES } from './fit';
 import type { Sample } from './samples';

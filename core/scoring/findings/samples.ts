@@ -1,6 +1,6 @@
 import type { Hand } from '../../music/types';
-import type { PlayerStroke, Timeline } from '../../timeline/types';
 import { FLOAT_NOISE } from '../../statistics';
+import type { PlayerStroke, Timeline } from '../../timeline/types';
 import type { RepResult } from '../types';
 import { WrittenStrokes } from '../writtenStrokes';
 

@@ -1,7 +1,7 @@
-import { arrangePart } from '../../../core/musicxml/arrange';
-import { suggestedChoices } from '../../../core/musicxml/choices';
-import { ImportError } from '../../../core/musicxml/importError';
-import { listChanges } from '../../../core/musicxml/changes';
+import { arrangePart } from '@/core/musicxml/arrange';
+import { listChanges } from '@/core/musicxml/changes';
+import { suggestedChoices } from '@/core/musicxml/choices';
+import { ImportError } from '@/core/musicxml/importError';
 import { readScoreFile } from '../readPiece';
 
 async function describe(file: string): Promise<object> {

@@ -6,8 +6,8 @@ import type { SentRepDoc } from '@/core/cloud/reps';
 import type { UserDoc, UserTotals } from '@/core/cloud/users';
 import { repSchema } from '@/core/progress/repSchema';
 import { weekStartOf, type WeekStart } from '@/core/progress/weeks';
-import { challengeProgress, db, removedAccounts, reps, users } from '../database';
 import { ensureChallenges } from '../challenges/weekly';
+import { challengeProgress, db, removedAccounts, reps, users } from '../database';
 import { addStateXp } from './stateTotals';
 import { believableDate, tallyRep, type WeekTally } from './tally';
 

@@ -1,14 +1,14 @@
 import { orderBy, Timestamp, where } from 'firebase/firestore/lite';
+import type { WithId } from '@/core/cloud/format';
 import type { LineDoc } from '@/core/cloud/lines';
 import { collections } from '@/core/cloud/paths';
 import type { PieceDoc } from '@/core/cloud/pieces';
 import type { PieceSummary } from '@/core/music/types';
 import { LINES_CURSOR, PIECES_CURSOR } from '../../storage/cursors';
 import { LIBRARY, removeEntry } from '../../storage/library';
+import { listDocs } from '../listDocs';
 import { type SyncContext } from './context';
 import { receivePiece } from './receivePiece';
-import type { WithId } from '@/core/cloud/format';
-import { listDocs } from '../listDocs';
 
 /** False if any could not be read. The others still arrive. */
 async function receiveAll(context: SyncContext, pieces: WithId<PieceDoc>[]): Promise<boolean> {

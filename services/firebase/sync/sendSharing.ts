@@ -1,4 +1,5 @@
 import { DELETED_FIELDS, type PieceDoc } from '@/core/cloud/pieces';
+import type { Change } from '../../storage/folder';
 import {
   findEntry,
   type LibraryEntry,
@@ -9,7 +10,6 @@ import {
   withdraws,
   withSharing,
 } from '../../storage/library';
-import type { Change } from '../../storage/folder';
 import { PROFILE } from '../../storage/profile';
 import { isAccepted, notifyRefused, type SyncContext } from './context';
 import { writePiece } from './writePiece';

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useDeferredValue, useState } from 'react';
+import { Unloaded } from '@/app/features/online/Unloaded';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { Unloaded } from '../../online/Unloaded';
 import { type Credit, loadCredits } from '../credits';
 
 export function LicensesCard(): ReactElement {

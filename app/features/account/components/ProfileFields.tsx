@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { DRUM_CHOICES } from '@/components/ui/drumChoices';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 import { Select } from '@/components/ui/Select';
 import { STATE_CODES, STATE_NAMES } from '@/core/cloud/states';
 import type { Profile } from '@/core/cloud/users';
-import { SegmentedField } from '@/components/ui/SegmentedField';
-import { DRUM_CHOICES } from '@/components/ui/drumChoices';
 
 const NO_STATE = 'none';
 const STATE_CHOICES = [

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { TempoBadge } from '@/components/ui/TempoBadge';
 import type { Drum } from '@/core/music/types';
 import { pieceBestTempo } from '@/core/progress/bests';
 import { useReps } from '@/store/reps';
-import { TempoBadge } from '@/components/ui/TempoBadge';
 
 interface Props {
   pieceId: string;

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { request } from '@/app/features/online/request';
+import { Unloaded } from '@/app/features/online/Unloaded';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetRows } from '@/components/ui/SheetRows';
 import { Text } from '@/components/ui/Text';
-import { request } from '../../online/request';
-import { Unloaded } from '../../online/Unloaded';
 import { refreshBlocks, useBlocks } from '../hooks/useBlocks';
 
 export function BlockedSheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -1,5 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Paper } from '@/app/features/practice/components/page/Paper';
+import { PiecePage } from '@/app/features/practice/components/setup/PiecePage';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedStrip } from '@/components/ui/SegmentedStrip';
 import { Text } from '@/components/ui/Text';
@@ -9,8 +11,6 @@ import { wholePiece } from '@/core/timeline/loop';
 import type { SharedPiece } from '@/services/firebase/browse';
 import { useSession } from '@/store/session';
 import { space } from '@/theme';
-import { Paper } from '../../practice/components/page/Paper';
-import { PiecePage } from '../../practice/components/setup/PiecePage';
 import { usePlayback } from '../hooks/usePlayback';
 
 /** A shared piece to read and hear. Tapping a measure plays from there. */

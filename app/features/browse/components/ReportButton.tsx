@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
+import { request } from '@/app/features/online/request';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
@@ -7,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import { REPORT_REASONS, type ReportReason } from '@/core/cloud/reports';
 import type { SharedPiece } from '@/services/firebase/browse';
 import { showMessage } from '@/store/messages';
-import { request } from '../../online/request';
 
 const REASONS: Record<ReportReason, string> = {
   copyright: 'Shared without permission',

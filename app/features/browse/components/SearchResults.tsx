@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { SharedPieceRow } from '@/app/features/online/SharedPieceRow';
+import { Unloaded } from '@/app/features/online/Unloaded';
 import { useStack } from '@/app/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { Search } from '@/services/firebase/browse';
 import { space } from '@/theme';
-import { SharedPieceRow } from '../../online/SharedPieceRow';
-import { Unloaded } from '../../online/Unloaded';
 import { useBlocks } from '../hooks/useBlocks';
 import { useSearch } from '../hooks/useSearch';
 

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { queryClient } from '@/app/features/online/queryClient';
+import { useServerQuery } from '@/app/features/online/useServerQuery';
 import type { WithId } from '@/core/cloud/format';
 import type { BlockDoc } from '@/core/cloud/users';
-import { queryClient } from '../../online/queryClient';
-import { useServerQuery } from '../../online/useServerQuery';
 
 const queryKey = ['blocks'];
 

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { SearchPage, Search } from '@/services/firebase/browse';
 import { useDebounce } from 'use-debounce';
-import { request } from '../../online/request';
+import { request } from '@/app/features/online/request';
+import type { SearchPage, Search } from '@/services/firebase/browse';
 
 const TYPING_PAUSE_MS = 300;
 

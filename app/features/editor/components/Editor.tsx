@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStack } from '@/app/navigation/routes';
+import { useLeaveGuard } from '@/app/navigation/useLeaveGuard';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { newMusic } from '@/core/music/edits/parts';
@@ -11,7 +12,6 @@ import { useSession } from '@/store/session';
 import { space } from '@/theme';
 import { useDraft } from '../hooks/useDraft';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
-import { useLeaveGuard } from '@/app/navigation/useLeaveGuard';
 import { useSaving } from '../hooks/useSaving';
 import { Keypad } from './Keypad';
 import { MeasurePanel } from './MeasurePanel';

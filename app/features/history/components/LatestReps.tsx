@@ -2,12 +2,12 @@ import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { dayText } from '@/components/ui/dayText';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { MeasureLabel } from '@/core/music/measureLabels';
 import { isClean } from '@/core/progress/clean';
 import type { Rep } from '@/core/progress/rep';
-import { dayText } from '@/components/ui/dayText';
 import { loopTitle } from '../loopTitle';
 
 interface Props {

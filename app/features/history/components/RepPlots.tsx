@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
+import { dayText } from '@/components/ui/dayText';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
+import { plural } from '@/core/plural';
 import { highlights } from '@/core/progress/history';
 import type { Rep } from '@/core/progress/rep';
-import { plural } from '@/core/plural';
 import { space } from '@/theme';
-import { dayText } from '@/components/ui/dayText';
 import { MARK_RADIUS, RepMark } from './RepMark';
 import { RepPlot } from './RepPlot';
 

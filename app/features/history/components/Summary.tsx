@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
-import type { Rep } from '@/core/progress/rep';
-import { plural } from '@/core/plural';
-import { space } from '@/theme';
 import { TempoBadge } from '@/components/ui/TempoBadge';
+import { Text } from '@/components/ui/Text';
+import { plural } from '@/core/plural';
+import type { Rep } from '@/core/progress/rep';
+import { space } from '@/theme';
 
 interface Props {
   title: string;

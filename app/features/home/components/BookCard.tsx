@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { BestTempo } from '@/app/features/book/components/BestTempo';
 import { useStack } from '@/app/navigation/routes';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { BOOK } from '@/core/book/book';
-import { BestTempo } from '../../book/components/BestTempo';
 
 const SHOWN = 3;
 

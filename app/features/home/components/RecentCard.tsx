@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { BestTempo } from '@/app/features/book/components/BestTempo';
 import { useStack } from '@/app/navigation/routes';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { DRUM_NAMES } from '@/core/music/kit';
-import { BestTempo } from '../../book/components/BestTempo';
 import type { RecentPiece } from '../hooks/useRecentPieces';
 
 export function RecentCard({ pieces }: { pieces: RecentPiece[] }): ReactElement {

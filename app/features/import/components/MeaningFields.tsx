@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 import { allDrums } from '@/core/music/kit';
 import { MAX_BASS_DRUMS } from '@/core/music/limits';
 import { type Drum, type SoundMeaning, STROKE_KINDS } from '@/core/music/types';
 import { drumText, STROKE_NAMES } from '../soundWords';
-import { SegmentedField } from '@/components/ui/SegmentedField';
 
 interface Props {
   drum: Drum;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
+import { DRUM_CHOICES } from '@/components/ui/drumChoices';
 import { Segmented } from '@/components/ui/Segmented';
 import { type PartChoice } from '@/core/music/types';
 import type { Frame, ReadPart } from '@/core/musicxml/types';
 import { PartPreview } from './PartPreview';
 import { SoundKey } from './SoundKey';
-import { DRUM_CHOICES } from '@/components/ui/drumChoices';
 
 interface Props {
   part: ReadPart;

@@ -1,5 +1,7 @@
 import { memo, type ReactElement } from 'react';
+import { BestTempo } from '@/app/features/book/components/BestTempo';
 import { useStack } from '@/app/navigation/routes';
+import { dayText } from '@/components/ui/dayText';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -7,8 +9,6 @@ import { DRUM_NAMES } from '@/core/music/kit';
 import { type Drum, DRUMS, type PieceSummary } from '@/core/music/types';
 import { useLibrary } from '@/store/library';
 import { useSession } from '@/store/session';
-import { BestTempo } from '../../book/components/BestTempo';
-import { dayText } from '@/components/ui/dayText';
 
 interface Props {
   piece: PieceSummary;

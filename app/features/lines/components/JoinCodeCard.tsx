@@ -3,9 +3,9 @@ import { Platform, Share, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import type { Line } from '../hooks/useLines';
 import { showError } from '@/store/messages';
 import { space } from '@/theme';
+import type { Line } from '../hooks/useLines';
 
 const HAS_SHARE_SHEET = Platform.OS !== 'web' || 'share' in navigator;
 

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { request } from '@/app/features/online/request';
 import { Button } from '@/components/ui/Button';
 import { ask } from '@/store/messages';
 import { useSession } from '@/store/session';
-import { request } from '../../online/request';
 import type { Line } from '../hooks/useLines';
 
 interface Props {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { reasonOf, request } from '@/app/features/online/request';
 import { useStack } from '@/app/navigation/routes';
-import { joinCodeSchema, lineNameSchema } from '@/core/cloud/lines';
-import { reasonOf, request } from '../../online/request';
-import { refreshLines } from '../hooks/useLines';
 import { TextSheet } from '@/components/ui/TextSheet';
+import { joinCodeSchema, lineNameSchema } from '@/core/cloud/lines';
+import { refreshLines } from '../hooks/useLines';
 
 const FORMS = {
   join: {

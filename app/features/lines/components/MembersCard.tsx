@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { request } from '@/app/features/online/request';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -7,7 +8,6 @@ import type { LineMember } from '@/core/cloud/lines';
 import { DRUM_NAMES } from '@/core/music/kit';
 import { ask } from '@/store/messages';
 import { useSession } from '@/store/session';
-import { request } from '../../online/request';
 import { type Line, refreshLines } from '../hooks/useLines';
 
 export function MembersCard({ line }: { line: Line }): ReactElement {

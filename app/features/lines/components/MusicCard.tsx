@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { SharedPieceRow } from '@/app/features/online/SharedPieceRow';
+import { Unloaded } from '@/app/features/online/Unloaded';
 import { useStack } from '@/app/navigation/routes';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useLibrary } from '@/store/library';
-import { SharedPieceRow } from '../../online/SharedPieceRow';
-import { Unloaded } from '../../online/Unloaded';
 import { useLinePieces } from '../hooks/useLines';
 
 export function MusicCard({ lineId }: { lineId: string }): ReactElement {

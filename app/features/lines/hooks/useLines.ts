@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { queryClient } from '@/app/features/online/queryClient';
+import { useServerQuery } from '@/app/features/online/useServerQuery';
 import type { WithId } from '@/core/cloud/format';
 import type { LineDoc } from '@/core/cloud/lines';
 import type { PieceDoc } from '@/core/cloud/pieces';
 import { syncNow } from '@/store/sync';
-import { queryClient } from '../../online/queryClient';
-import { useServerQuery } from '../../online/useServerQuery';
 
 export type Line = WithId<LineDoc>;
 

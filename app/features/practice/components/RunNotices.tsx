@@ -1,11 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AudioNotices } from '@/app/features/calibration/AudioNotices';
 import { Notice } from '@/components/ui/Notice';
 import { hasNotes } from '@/core/timeline/strokes';
 import { useRun } from '@/store/practiceRun';
 import { keepReps, useUnsavedReps } from '@/store/practiceSaving';
 import { space } from '@/theme';
-import { AudioNotices } from '../../calibration/AudioNotices';
 import type { Practice } from '../hooks/usePractice';
 import { INTERRUPTION_REASONS, UNCOUNTED_REASONS } from '../reasons';
 

@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { OrientationLock } from 'expo-screen-orientation';
-import { usePracticeOptions } from '@/store/practiceOptions';
 import { useOrientationLock } from '@/app/navigation/useOrientationLock';
+import { usePracticeOptions } from '@/store/practiceOptions';
 
 /** Keeps the screen awake, and in landscape if the player chose that. */
 export function useMusicStand(isRunning: boolean): void {

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { bookEntry } from '@/core/book/book';
+import { measureCount } from '@/core/music/summary';
 import { clampTempo } from '@/core/music/tempo';
 import type { Part, Piece } from '@/core/music/types';
 import { type Choices, setupFrom } from '@/core/practice/choices';
@@ -10,7 +11,6 @@ import { choose, usePracticeChoices } from '@/store/practiceChoices';
 import { usePracticeOptions } from '@/store/practiceOptions';
 import { startRun } from '@/store/practiceRun';
 import { useSession } from '@/store/session';
-import { measureCount } from '@/core/music/summary';
 
 export interface SetupChanges {
   partId?: string;

@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { useStack } from '@/app/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { deleteAccount, signOut } from '@/store/account';
 import { ask, showError, showMessage } from '@/store/messages';
 import { useSession } from '@/store/session';
-import { useStack } from '../../../navigation/routes';
 import { useUnsentWork } from '../hooks/useUnsentWork';
 
 const DELETE_QUESTION = {

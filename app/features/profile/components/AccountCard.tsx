@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
+import { TextSheet } from '@/components/ui/TextSheet';
 import { profileSchema } from '@/core/cloud/users';
 import { updateProfile, useSession } from '@/store/session';
 import { SyncRow } from './SyncRow';
-import { TextSheet } from '@/components/ui/TextSheet';
 
 export function AccountCard(): ReactElement {
   const { profile, account } = useSession();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { useStack } from '@/app/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { HAS_ACCOUNTS } from '@/config/firebase';
 import { useSession } from '@/store/session';
-import { useStack } from '../../../navigation/routes';
 
 export function GuestCard(): ReactElement {
   const stack = useStack();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { DrumField, StateField } from '@/app/features/account/components/ProfileFields';
 import { Card } from '@/components/ui/Card';
 import { Stepper } from '@/components/ui/Stepper';
 import { MAX_TEMPO_STEP, type Profile } from '@/core/cloud/users';
 import { showError } from '@/store/messages';
 import { updateProfile, useSession } from '@/store/session';
-import { DrumField, StateField } from '../../account/components/ProfileFields';
 
 function save(fields: Partial<Profile>): void {
   updateProfile(fields).catch(showError);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { useStack } from '@/app/navigation/routes';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { syncNow, useSync } from '@/store/sync';
-import { useStack } from '../../../navigation/routes';
 import { useUnsentWork } from '../hooks/useUnsentWork';
 
 export function SyncRow(): ReactElement {

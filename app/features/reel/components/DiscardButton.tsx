@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { closeReel } from '@/store/reel';
 import { ask } from '@/store/messages';
+import { closeReel } from '@/store/reel';
 import { DISCARD_REEL } from '../discardQuestion';
 
 async function discard(): Promise<void> {

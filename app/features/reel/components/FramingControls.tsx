@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { AudioNotices } from '@/app/features/calibration/AudioNotices';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Stepper } from '@/components/ui/Stepper';
@@ -8,7 +9,6 @@ import { MAX_REEL_MINUTES, mostPasses, reelSeconds } from '@/core/reel/length';
 import type { Timeline } from '@/core/timeline/types';
 import { isDeaf, useAudio } from '@/store/audio';
 import { useReel } from '@/store/reel';
-import { AudioNotices } from '../../calibration/AudioNotices';
 import { RepNotice } from './RepNotice';
 
 interface Props {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
+import { useTakeClock } from '@/app/features/practice/hooks/useTakeClock';
+import { useTakeValue } from '@/app/features/practice/hooks/useTakeValue';
 import { LEAD_IN_SECONDS } from '@/core/reel/length';
 import { stepAt } from '@/core/reel/sprites';
 import type { Overlay } from '@/core/reel/types';
 import type { Take } from '@/services/audio/take';
 import type { Scene } from '@/store/reelShoot';
-import { useTakeClock } from '../../practice/hooks/useTakeClock';
-import { useTakeValue } from '../../practice/hooks/useTakeValue';
 import { SpriteView } from './SpriteView';
 
 interface Drawn {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { INTERRUPTION_REASONS, UNCOUNTED_REASONS } from '@/app/features/practice/reasons';
 import { Notice } from '@/components/ui/Notice';
 import { useReel } from '@/store/reel';
-import { INTERRUPTION_REASONS, UNCOUNTED_REASONS } from '../../practice/reasons';
 
 /** Why the last rep stopped short or earned nothing, if it did. */
 export function RepNotice(): ReactElement | null {

@@ -2,9 +2,9 @@ import { CameraView, useCameraPermissions } from 'expo-camera';
 import { OrientationLock } from 'expo-screen-orientation';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { useOrientationLock } from '@/app/navigation/useOrientationLock';
 import { cameraOf } from '@/services/media/phoneCamera';
 import type { ViewfinderProps } from './viewfinderType';
-import { useOrientationLock } from '@/app/navigation/useOrientationLock';
 
 export function Viewfinder({ onCamera, onFault }: ViewfinderProps): ReactElement | null {
   const view = useRef<CameraView>(null);

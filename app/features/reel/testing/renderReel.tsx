@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { ReelScreen } from '../ReelScreen';
 import { renderScreen } from '@/app/testing/renderScreen';
+import { ReelScreen } from '../ReelScreen';
 
 const Stack = createNativeStackNavigator();
 const Practice = () => null;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
+import { useLines } from '@/app/features/lines/hooks/useLines';
+import { reasonOf } from '@/app/features/online/request';
 import { useStack } from '@/app/navigation/routes';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import type { PieceSummary, Visibility } from '@/core/music/types';
 import { setSharing } from '@/store/library';
 import { ask, type Question, showError } from '@/store/messages';
-import { useLines } from '../../lines/hooks/useLines';
-import { reasonOf } from '../../online/request';
 import { AudienceRow } from './AudienceRow';
 
 const LINE_ICON = 'account-group-outline';

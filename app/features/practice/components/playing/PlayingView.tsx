@@ -1,5 +1,6 @@
 import { type ReactElement, useTransition } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { afterPaint } from '@/components/ui/afterPaint';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { stopRun } from '@/store/practiceRun';
@@ -13,7 +14,6 @@ import { TempoStepper } from '../TempoStepper';
 import { CountIn } from './CountIn';
 import { RollingPage } from './RollingPage';
 import { Whereabouts } from './Whereabouts';
-import { afterPaint } from '@/components/ui/afterPaint';
 
 interface Props {
   practice: Practice;

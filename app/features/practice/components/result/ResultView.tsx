@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Deferred } from '@/components/ui/Deferred';
 import { Header } from '@/components/ui/Header';
 import { closeRun } from '@/store/practiceRun';
 import type { ScoredRep } from '@/store/practiceSet';
 import type { Progress } from '@/store/progress';
 import type { Practice } from '../../hooks/usePractice';
+import { PAGE_MARGIN } from '../page/Paper';
 import { RunNotices } from '../RunNotices';
 import { Report } from './Report';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Deferred } from '@/components/ui/Deferred';
-import { PAGE_MARGIN } from '../page/Paper';
 import { ResultActions } from './ResultActions';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 import type { Backing } from '@/core/sound/mix';
 import { usePracticeOptions } from '@/store/practiceOptions';
-import { SegmentedField } from '@/components/ui/SegmentedField';
 
 export const BACKING_NAMES: Record<Backing, string> = { line: 'Full line', click: 'Click only' };
 

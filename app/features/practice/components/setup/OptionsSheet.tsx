@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SliderField } from '@/components/ui/SliderField';
 import { NOTATION_SCALES, usePracticeOptions } from '@/store/practiceOptions';
@@ -7,7 +8,6 @@ import type { Practice } from '../../hooks/usePractice';
 import { BackingField } from './BackingField';
 import { RepOptions } from './RepOptions';
 import { SoundOptions } from './SoundOptions';
-import { SegmentedField } from '@/components/ui/SegmentedField';
 
 interface Props {
   practice: Practice;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 import { SliderField } from '@/components/ui/SliderField';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
@@ -6,7 +7,6 @@ import { MAX_TEMPO } from '@/core/music/tempo';
 import { DIRTY_REPS_TO_STEP_DOWN } from '@/core/practice/ladder';
 import { MAX_PASSES, usePracticeOptions } from '@/store/practiceOptions';
 import type { Practice } from '../../hooks/usePractice';
-import { SegmentedField } from '@/components/ui/SegmentedField';
 
 const MODES = [
   { value: 'loop', label: 'Loop' },

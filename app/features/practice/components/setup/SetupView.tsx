@@ -1,11 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useStack } from '@/app/navigation/routes';
+import { Deferred } from '@/components/ui/Deferred';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { measureLabels } from '@/core/music/measureLabels';
 import { usePracticeOptions } from '@/store/practiceOptions';
 import { space, usePalette } from '@/theme';
-import { useStack } from '@/app/navigation/routes';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLoopPicker } from '../../hooks/useLoopPicker';
 import type { Practice } from '../../hooks/usePractice';
@@ -15,7 +16,6 @@ import { Controls } from './Controls';
 import { LoopControls } from './LoopControls';
 import { PiecePage } from './PiecePage';
 import { SeatPicker } from './SeatPicker';
-import { Deferred } from '@/components/ui/Deferred';
 
 /** The page and its controls: below it in portrait, beside it in landscape. */
 export function SetupView({ practice }: { practice: Practice }): ReactElement {

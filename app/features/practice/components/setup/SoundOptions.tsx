@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { SegmentedField } from '@/components/ui/SegmentedField';
 import { SliderField } from '@/components/ui/SliderField';
 import type { Mix } from '@/core/sound/mix';
 import { usePracticeOptions } from '@/store/practiceOptions';
-import { SegmentedField } from '@/components/ui/SegmentedField';
 
 const SUBDIVISIONS = [
   { value: 'beats', label: 'Beats' },
