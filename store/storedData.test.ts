@@ -1,18 +1,28 @@
+import { BOOK, bookPiece } from '@/core/book/book';
 import { MUSIC } from '@/core/cloud/testing/documents';
 import { repOf } from '@/core/progress/testing/reps';
 import formatOne from './testing/format1.json';
+import formatTwo from './testing/format2.json';
 import { startApp } from './testing/startApp';
 
 const WEDNESDAY = Date.UTC(2027, 0, 6, 12);
 const SHORT_REP = repOf({ notes: 16, hits: 16 });
 
-const sampleDisk = () =>
-  new Map(Object.entries(formatOne).map(([key, record]) => [key, JSON.stringify(record)]));
+const sampleDisk = (newer = {}) =>
+  new Map(
+    Object.entries({ ...formatOne, ...newer }).map(([key, record]) => [
+      key,
+      JSON.stringify(record),
+    ]),
+  );
 
 beforeEach(() => jest.useFakeTimers({ now: WEDNESDAY }));
 
-test('a device saved in format 1 opens', async () => {
-  const app = await startApp(sampleDisk());
+test.each([
+  [1, {}],
+  [2, formatTwo],
+])('a device with music in format %d opens', async (_, records) => {
+  const app = await startApp(sampleDisk(records));
   expect(app.useSession.getState()).toMatchObject({
     userId: 'player',
     profile: { displayName: 'Test Player', primaryDrum: 'tenors', state: 'TX', tempoStep: 4 },
@@ -27,6 +37,14 @@ test('a device saved in format 1 opens', async () => {
   expect(app.xp()).toBe(22);
   expect(app.useSync.getState()).toMatchObject({ unsentReps: 1, unsentPieces: 1 });
   expect(app.messages()).toEqual([]);
+});
+
+test('every piece of the book comes back from the disk as it was saved', async () => {
+  const app = await startApp();
+  for (const piece of BOOK.map(({ id }) => bookPiece(id))) {
+    const { id } = await app.addPiece(piece);
+    expect((await app.loadPiece(id)).parts).toEqual(piece.parts);
+  }
 });
 
 test.each(['access', 'profile', 'library', 'totals', 'bests', 'recent', 'outbox'])(

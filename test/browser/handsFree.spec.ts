@@ -31,6 +31,8 @@ test('ladder: climbs three steps with no touch, and holds on a dirty rep', async
   await button(page, 'Start').click();
   for (const next of ['Up to 236', 'Hold at 236', 'Up to 238', 'Up to 240', 'top of the ladder']) {
     await expect(page.getByText(next)).toBeVisible();
+    if (next.startsWith('Hold'))
+      await expect(page.getByText('A clean rep scores 90%')).toBeVisible();
   }
   expect((await drummer.heard()).map(tempoOf)).toEqual([234, 236, 236, 238, 240]);
 

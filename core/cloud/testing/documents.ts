@@ -1,5 +1,7 @@
 import { measureOf, musicOf } from '../../music/testing/build';
+import { repOf } from '../../progress/testing/reps';
 import { musicFieldsOf, newPieceFields } from '../pieces';
+import { sentRepDocOf } from '../reps';
 
 export const MUSIC = musicOf({ snare: [measureOf([1, 1, 1, 1])] });
 
@@ -15,27 +17,14 @@ export function pieceDoc(ownerId, fields = {}) {
 
 /** A perfect rep of 16 notes at 120 BPM, worth 23 XP. */
 export function sentRepDoc(fields = {}) {
-  return {
-    format: 1,
+  const rep = repOf({
     pieceId: 'book-eights',
-    partId: 'snare',
-    drum: 'snare',
-    bassDrum: null,
     tempo: 120,
-    loopStart: 1,
-    loopEnd: 2,
-    wholePiece: true,
     passes: 1,
     lengthSeconds: 4,
     notes: 16,
     hits: 16,
-    early: 0,
-    late: 0,
-    missed: 0,
-    extra: 0,
-    scorePct: 100,
-    measureScores: [100, 100],
     playedAt: Date.now(),
-    ...fields,
-  };
+  });
+  return { ...sentRepDocOf(rep), ...fields };
 }
