@@ -34,8 +34,11 @@ export function latencyOf(
 }
 
 /** The route that an output is taken for when the microphone doesn't hear the count-in. */
-export function routeOf(output: Output): Route | null {
-  const kind: RouteKind | undefined = output.kind ?? useLatencies.getState().answers[keyOf(output)];
+export function routeOf(
+  output: Output,
+  { answers }: Latencies = useLatencies.getState(),
+): Route | null {
+  const kind: RouteKind | undefined = output.kind ?? answers[keyOf(output)];
   return kind ? { ...output, kind } : null;
 }
 

@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -14,8 +15,8 @@ import { LinesScreen } from '../features/lines/LinesScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import type { TabRoutes } from './routes';
 
-// Phones do this unasked. In a browser, a tab that was left would stay drawn and take the keyboard.
-enableScreens();
+// Otherwise a browser keeps drawing the tabs that were left, and the Tab key goes through them.
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const BAR_HEIGHT = 58;

@@ -4,7 +4,7 @@ import { cpSync, openSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import which from 'which';
-import firebaseJson from '@/firebase.json';
+import firebaseJson from '../../firebase.json';
 import { emulatorConfig, type EmulatorSuite } from './settings';
 
 const DEPLOYED_FILES = [

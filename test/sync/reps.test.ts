@@ -1,3 +1,4 @@
+import './quietProject';
 import fc from 'fast-check';
 import { getAuth } from 'firebase-admin/auth';
 import { rankStates } from '@/core/cloud/stateTotals';
@@ -11,8 +12,8 @@ import { countUnsent } from '@/services/storage/outbox';
 import { editProfile } from '@/services/storage/profile';
 import { TOTALS } from '@/services/storage/progress';
 import { newDevice } from './devices';
-import { QUIET_PROJECT } from './quietProject';
 
+const QUIET_PROJECT = process.env.GCLOUD_PROJECT;
 const ALL_BUT_THE_DATE = [
   'hrtime',
   'nextTick',

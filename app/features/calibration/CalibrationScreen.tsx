@@ -15,7 +15,7 @@ import {
   startCalibration,
   useCalibration,
 } from '@/store/calibration';
-import { routeOf } from '@/store/latencies';
+import { routeOf, useLatencies } from '@/store/latencies';
 import { InputLevel } from './components/InputLevel';
 import { MicrophoneNotice } from './components/MicrophoneNotice';
 import { OutcomeNotice } from './components/OutcomeNotice';
@@ -39,13 +39,14 @@ export function CalibrationScreen({ navigation }: ScreenProps<'Calibration'>): R
   const { output, microphone } = useAudio();
   const isRunning = useCalibration(({ run }) => run !== null);
   const outcome = useCalibration((calibration) => calibration.outcome);
+  const knownKind = useLatencies((latencies) => output && routeOf(output, latencies)?.kind);
   const [chosenKind, chooseKind] = useState<RouteKind | null>(null);
   const [chosenMethod, chooseMethod] = useState<CalibrationMethod>('taps');
 
   useFocusEffect(warmUpAudio);
   useFocusEffect(useCallback(() => leaveCalibration, []));
 
-  const kind = output?.kind ?? chosenKind ?? (output && routeOf(output)?.kind) ?? 'wired';
+  const kind = output?.kind ?? chosenKind ?? knownKind ?? 'wired';
   const isSpeaker = kind === 'speaker';
   const method = isSpeaker ? 'clicks' : chosenMethod;
   const isDone = outcome !== null && 'latencyMs' in outcome;

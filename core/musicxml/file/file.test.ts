@@ -117,7 +117,7 @@ describe('refusals', () => {
     // The length that can't be read shows that the notes were counted before any was read.
     [
       'limit of 500000 notes',
-      () => snareXml(note(1, { duration: 'long' }), SIXTEENTHS + endRepeat(1999)),
+      () => snareXml(SIXTEENTHS + endRepeat(1999), note(1, { duration: 'long' })),
     ],
     [
       'limit of 500000 notes',
