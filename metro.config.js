@@ -1,14 +1,14 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { version } = require('./package.json');
 
 const config = getDefaultConfig(__dirname);
 
-// Settings are inlined into cached modules, so other settings need another cache.
-config.cacheVersion = JSON.stringify(
-  Object.entries(process.env)
-    .filter(([name]) => name.startsWith('EXPO_PUBLIC_') && name !== 'EXPO_PUBLIC_PROJECT_ROOT')
-    .sort(),
+// The settings and the app's version are inlined into cached modules, so others need another cache.
+const settings = Object.entries(process.env).filter(
+  ([name]) => name.startsWith('EXPO_PUBLIC_') && name !== 'EXPO_PUBLIC_PROJECT_ROOT',
 );
+config.cacheVersion = JSON.stringify([version, settings.sort()]);
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.build[\\/]/].flat();
 
 // The MEDIA_STORE setting names a module that takes the place of the app's empty one.
