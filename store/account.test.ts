@@ -55,6 +55,20 @@ test('a sign-in that is answered after Cancel signs nobody in', async () => {
   expect([app.useSession.getState().isGuest, app.firebase.auth.currentUser]).toEqual([true, null]);
 });
 
+test("closing Apple's sheet keeps the account, and a deletion that Apple missed still erases it", async () => {
+  const app = await startApp();
+  await app.signInWithCode('player', 'code');
+  await app.addPiece(MUSIC);
+  app.firebase.deleteUser = jest
+    .fn(async () => ({ isLeftAtApple: true }))
+    .mockRejectedValueOnce(Object.assign(new Error(), { code: 'ERR_REQUEST_CANCELED' }));
+  expect([await app.deleteAccount(), app.titles()]).toEqual(['cancelled', ['Test']]);
+
+  expect(await app.deleteAccount()).toBe('leftAtApple');
+  await app.signInWithCode('player', 'code');
+  expect(app.titles()).toEqual([]);
+});
+
 test('a rep is sent without a fetch, and again by itself after a failure', async () => {
   const app = await startApp();
   await app.signInWithCode('player', 'code');

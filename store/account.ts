@@ -27,20 +27,31 @@ export async function signOut(): Promise<void> {
   await firebase?.auth.signOut();
 }
 
-export async function deleteAccount(): Promise<'deleted' | 'needsSignIn'> {
-  const { userId } = useSession.getState();
+/** `leftAtApple` is deleted too, but Apple still lists Tapoff among the player's apps. */
+type Deletion = 'deleted' | 'leftAtApple' | 'needsSignIn' | 'cancelled';
+
+async function deleteOnServer(userId: string): Promise<Deletion> {
   try {
-    const { currentUser } = (await loadFirebase()).auth;
-    if (currentUser?.uid !== userId) return 'needsSignIn';
-    await currentUser.delete();
+    const { auth, deleteUser } = await loadFirebase();
+    if (auth.currentUser?.uid !== userId) return 'needsSignIn';
+    const { isLeftAtApple } = await deleteUser(auth.currentUser);
+    return isLeftAtApple ? 'leftAtApple' : 'deleted';
   } catch (cause) {
     if (STALE_SIGN_IN.includes(codeOf(cause))) return 'needsSignIn';
-    throw new Error(`Your account was not deleted. ${reasonFor(cause)}`, { cause });
+    const reason = reasonFor(cause);
+    if (!reason) return 'cancelled';
+    throw new Error(`Your account was not deleted. ${reason}`, { cause });
   }
+}
+
+export async function deleteAccount(): Promise<Deletion> {
+  const { userId } = useSession.getState();
+  const outcome = await deleteOnServer(userId);
+  if (outcome === 'needsSignIn' || outcome === 'cancelled') return outcome;
   await updateAccess(SIGNED_OUT);
   // After any sync under way, which would write some of it back.
   await disk.inTurn('sync', folderOf(userId).erase);
-  return 'deleted';
+  return outcome;
 }
 
 export async function exportData(): Promise<void> {

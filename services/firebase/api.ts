@@ -1,6 +1,6 @@
 // Everything that imports the Firebase SDK is exported here, and reached through `loadFirebase`.
 export { auth, firestore } from './client';
-export { sendSignInLink, signInWith, signInWithCode } from './auth/account';
+export { deleteUser, sendSignInLink, signInWith, signInWithCode } from './auth/account';
 export { fetchChanges, sendChanges } from './sync/sync';
 export {
   blockAuthor,

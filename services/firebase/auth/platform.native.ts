@@ -1,15 +1,9 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
-import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
 import Constants from 'expo-constants';
-import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
-import {
-  type AuthCredential,
-  GoogleAuthProvider,
-  OAuthProvider,
-  signInWithCredential,
-} from 'firebase/auth';
+import { type AuthCredential, GoogleAuthProvider, signInWithCredential } from 'firebase/auth';
 import { FIREBASE_OPTIONS, GOOGLE_CLIENT_IDS } from '@/config/firebase';
 import { auth } from '../client';
+import { askApple, revokeApple } from './appleSheet';
 import type { AuthPlatform } from './platformType';
 
 async function googleCredential(): Promise<AuthCredential | null> {
@@ -19,18 +13,6 @@ async function googleCredential(): Promise<AuthCredential | null> {
   // Firebase keeps the session. Google's own would choose this account for the next player too.
   await GoogleSignin.signOut();
   return data && GoogleAuthProvider.credential(data.idToken);
-}
-
-async function appleCredential(): Promise<AuthCredential> {
-  const rawNonce = randomUUID();
-  const { identityToken } = await signInAsync({
-    requestedScopes: [AppleAuthenticationScope.EMAIL],
-    nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce),
-  });
-  return new OAuthProvider('apple.com').credential({
-    idToken: identityToken ?? undefined,
-    rawNonce,
-  });
 }
 
 export const platform: AuthPlatform = {
@@ -44,7 +26,9 @@ export const platform: AuthPlatform = {
     };
   },
   async signInWith(provider) {
-    const credential = await (provider === 'Google' ? googleCredential() : appleCredential());
+    const credential =
+      provider === 'Google' ? await googleCredential() : (await askApple()).credential;
     return credential && signInWithCredential(auth, credential);
   },
+  revokeApple,
 };

@@ -6,6 +6,7 @@ const REASONS: Record<string, string> = {
   'auth/invalid-action-code': SPENT_LINK,
   'auth/expired-action-code': SPENT_LINK,
   'auth/invalid-email': 'Check the email address. A link works only for the one it was sent to.',
+  'auth/user-mismatch': 'That Apple Account is not the one that you signed in with.',
   'auth/user-disabled': 'This account has been turned off.',
   'auth/too-many-requests': 'Too many tries. Wait a few minutes, then try again.',
   'auth/quota-exceeded':

@@ -15,6 +15,12 @@ const DELETE_QUESTION = {
   destructive: true,
 };
 
+const DELETED = {
+  deleted: 'Your account is deleted.',
+  leftAtApple:
+    'Your account is deleted. In your Apple Account settings, remove Tapoff from Sign in with Apple.',
+};
+
 function signedInAt(): number | undefined {
   return useSession.getState().account?.signedInAt;
 }
@@ -36,7 +42,8 @@ export function AccountActions(): ReactElement {
     if (!(await ask(DELETE_QUESTION))) return;
     setDeleting(true);
     const outcome = await deleteAccount().finally(() => setDeleting(false));
-    if (outcome === 'deleted') return showMessage('Your account is deleted.');
+    if (outcome === 'cancelled') return;
+    if (outcome !== 'needsSignIn') return showMessage(DELETED[outcome]);
     staleSignInAt.current = signedInAt();
     stack.navigate('SignIn', { why: "To delete your account, first show that it's you." });
   }, [stack]);
